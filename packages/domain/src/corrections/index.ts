@@ -1,0 +1,2 @@
+export * from './findScoreCorrections';
+export * from './scoreCorrection';

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { nameSchema } from './limits';
+import { decimalSchema, idSchema, roundSchema, seasonSchema, timestampSchema } from './primitives';
+import { teamSchema } from './team';
+
+export const KNOCKOUT_SIZES = [4, 8, 16, 32, 64] as const;
+export type KnockoutSize = (typeof KNOCKOUT_SIZES)[number];
+
+/** One side's official points, and its value after the match's round. */
+const knockoutResultSchema = z.object({ finalPoints: decimalSchema, value: decimalSchema });
+export type KnockoutResult = z.infer<typeof knockoutResultSchema>;
+
+export const knockoutMatchSchema = z.object({
+  leagueId: z.uuid(),
+  /** Zero-based, like `slot`. */
+  stage: z.int().nonnegative(),
+  slot: z.int().nonnegative(),
+  round: roundSchema,
+  homeTeamId: idSchema.nullable(),
+  awayTeamId: idSchema.nullable(),
+  homeResult: knockoutResultSchema.nullable(),
+  awayResult: knockoutResultSchema.nullable(),
+  winnerId: idSchema.nullable(),
+});
+export type KnockoutMatch = z.infer<typeof knockoutMatchSchema>;
+
+export const knockoutLeagueSchema = z.object({
+  id: z.uuid(),
+  name: nameSchema,
+  size: z.literal(KNOCKOUT_SIZES),
+  season: seasonSchema,
+  startRound: roundSchema,
+  teamIds: z.array(idSchema),
+  /** Team ids from seed 1 down. */
+  seeding: z.array(idSchema),
+  createdAt: timestampSchema,
+  status: z.enum(['pending', 'running', 'finished']),
+  /** Stored with `matches`, so that the bracket is whole offline and in later seasons. */
+  teams: z.array(teamSchema),
+  matches: z.array(knockoutMatchSchema),
+});
+export type KnockoutLeague = z.infer<typeof knockoutLeagueSchema>;

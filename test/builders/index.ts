@@ -1,0 +1,3 @@
+export * from './market';
+export * from './players';
+export * from './teams';
