@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, use } from 'react';
+import { View, type ViewStyle } from 'react-native';
+
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Entrance } from '../ui/motion';
+import { Text } from '../ui/Text';
+import { ToastContext, useToast } from './ToastProvider';
+
+const POSITION_STYLE: ViewStyle = { position: 'absolute', left: 16, right: 16, bottom: 12 };
+
+/** The focused screen draws the toast, which keeps it above native modals and clear of footers. */
+export function ToastOutlet(): ReactElement | null {
+  const toast = use(ToastContext);
+  const setToast = useToast();
+  const isFocused = useIsFocused();
+  if (!toast || !isFocused) {
+    return null;
+  }
+  const { message, tone, action } = toast;
+  const isNegative = tone === 'negative';
+  return (
+    <Entrance style={POSITION_STYLE}>
+      <View
+        className={`min-h-12 flex-row items-center gap-2 rounded-control border py-1.5 pl-4 pr-2 ${isNegative ? 'border-negative bg-negativeSubtle' : 'border-outline bg-surfaceRaised'}`}
+      >
+        {isNegative && <Icon name="alert-circle" size={18} color="negative" />}
+        <Text variant="label" className="flex-1">
+          {message}
+        </Text>
+        {action && (
+          <Button
+            isCompact
+            variant="text"
+            label={action.label}
+            onPress={() => {
+              setToast(null);
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </Entrance>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ThemeScope } from '../../styles/ThemeScope';
+import { IconButton } from '../ui/IconButton';
+import { Entrance } from '../ui/motion';
+import { Text } from '../ui/Text';
+import { KeyboardSafeView } from './KeyboardSafeView';
+
+const CONTENT_HEIGHT_STYLE: ViewStyle = { maxHeight: '90%' };
+const FULL_HEIGHT_STYLE: ViewStyle = { height: '90%' };
+
+export interface SheetPanelProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  isDismissible?: boolean;
+  /** False gives a body of full height without padding, for content that scrolls by itself. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+export function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  isDismissible = true,
+  isScrollable = true,
+  children,
+}: SheetPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const dismiss = isDismissible ? onClose : undefined;
+  return (
+    <ThemeScope accessibilityViewIsModal onAccessibilityEscape={dismiss} className="flex-1">
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={dismiss}
+        className="absolute inset-0 bg-scrim"
+      />
+      <KeyboardSafeView>
+        <Entrance style={isScrollable ? CONTENT_HEIGHT_STYLE : FULL_HEIGHT_STYLE}>
+          <View
+            className="shrink grow rounded-t-sheet bg-surface"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="mt-2.5 h-1 w-[42px] self-center rounded-pill bg-outline" />
+            <View className="flex-row items-center gap-3 px-4 py-3">
+              <View className="flex-1">
+                <Text accessibilityRole="header" variant="title" numberOfLines={3}>
+                  {title}
+                </Text>
+                {subtitle !== undefined && (
+                  <Text variant="caption" color="textSecondary">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              <IconButton
+                icon="close"
+                accessibilityLabel={t('common.actions.close')}
+                isDisabled={!isDismissible}
+                onPress={onClose}
+              />
+            </View>
+            {isScrollable ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 pb-4"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View className="flex-1">{children}</View>
+            )}
+            {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
+          </View>
+        </Entrance>
+      </KeyboardSafeView>
+    </ThemeScope>
+  );
+}
