@@ -1,3 +1,5 @@
 export * from './market';
 export * from './players';
 export * from './teams';
+export * from './lineups';
+export * from './scoredLineups';

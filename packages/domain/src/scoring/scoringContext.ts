@@ -62,7 +62,10 @@ export function isPlayerMatchOver(
   return match ? match.status === 'finished' : context.matchesByClubId.size > 0;
 }
 
-export function findPlayers(playerIds: readonly number[], context: ScoringContext): Player[] {
+export function findPlayers<Item extends Player>(
+  playerIds: readonly number[],
+  context: { playersById: ReadonlyMap<number, Item> },
+): Item[] {
   return playerIds
     .map((playerId) => context.playersById.get(playerId))
     .filter((player) => player !== undefined);
