@@ -1,0 +1,9 @@
+export {
+  selectIsInForeground,
+  selectIsOnline,
+  selectIsStreamConnected,
+  streamConnected,
+} from './connectionSlice';
+export { selectNextPollAt } from './pollSchedule';
+export { selectStaleness } from './staleness';
+export { useDeviceStatus } from './useDeviceStatus';

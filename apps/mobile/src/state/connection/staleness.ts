@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { ApiError } from '@/shared/api/apiError';
+import type { Staleness } from '@/shared/api/staleness';
+import type { RootState } from '../store';
+import { selectIsOnline, selectRefreshError } from './connectionSlice';
+
+export function getStalenessCause(
+  isOnline: boolean,
+  error: ApiError | null,
+): Staleness['cause'] | null {
+  if (!isOnline) return 'offline';
+  if (error === null) return null;
+  if (error.code === 'maintenance') return 'maintenance';
+  return error.code === 'game_unavailable' ? 'gameUnreachable' : 'unreachable';
+}
+
+function selectStalenessCause(state: RootState): Staleness['cause'] | null {
+  const { market, snapshot } = state.live.cache;
+  if (market === null) return null;
+  const connectionCause = getStalenessCause(selectIsOnline(state), selectRefreshError(state));
+  if (connectionCause !== null) return connectionCause;
+  if (market.status === 'maintenance') return 'maintenance';
+  return snapshot?.staleSince ? 'gameUnreachable' : null;
+}
+
+function selectLastUpdatedAt(state: RootState): string | null {
+  if (selectStalenessCause(state) === null) return null;
+  const { snapshot, receivedAt } = state.live.cache;
+  return snapshot?.staleSince ?? receivedAt;
+}
+
+/** Null while the market status and the scores are current, and while none are cached. */
+export const selectStaleness = createSelector(
+  [selectStalenessCause, selectLastUpdatedAt],
+  (cause, lastUpdatedAt): Staleness | null => cause && { cause, lastUpdatedAt },
+);

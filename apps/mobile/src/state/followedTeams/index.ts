@@ -1,0 +1,2 @@
+export * from './followedTeamsSlice';
+export * from './followTeams';

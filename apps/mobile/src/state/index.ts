@@ -1,0 +1,15 @@
+export * from './api';
+export * from './connection';
+export * from './followedTeams';
+export * from './groups';
+export * from './hooks';
+export * from './knockouts';
+export * from './leagues';
+export * from './lineupDraft';
+export * from './live';
+export * from './notifications';
+export { selectStorageFailure } from './persistence/storageFailureSlice';
+export * from './session';
+export * from './settings';
+export * from './store';
+export * from './teamRounds';

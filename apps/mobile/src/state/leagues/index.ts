@@ -1,0 +1,2 @@
+export * from './importLeagues';
+export * from './leaguesSlice';

@@ -1,0 +1,5 @@
+export { liveDataReceived, selectMarket, selectScoredRound, selectSnapshot } from './liveSlice';
+export { fetchMarket, refreshLiveData } from './refreshLiveData';
+export { roundEventsReceived } from './scoreStream';
+export { useLiveUpdates } from './useLiveUpdates';
+export { useMarket } from './useMarket';

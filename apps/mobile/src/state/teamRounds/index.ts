@@ -1,0 +1,3 @@
+export { loadTeamRounds } from './loadTeamRounds';
+export type { TeamResult } from './teamResults';
+export * from './useTeamRounds';
