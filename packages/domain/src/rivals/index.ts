@@ -1,1 +1,2 @@
-export {};
+export * from './adjacentPointDifferences';
+export * from './ownershipDifferences';

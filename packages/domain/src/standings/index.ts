@@ -1,1 +1,5 @@
+export * from './captainBonus';
+export * from './groupStandings';
+export * from './liveStandings';
 export * from './rankTeams';
+export * from './standing';
