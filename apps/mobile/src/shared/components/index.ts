@@ -50,7 +50,7 @@ export { SearchField } from './ui/SearchField';
 export { SegmentedControl } from './ui/SegmentedControl';
 export { SettingsRow, SwitchRow } from './ui/SettingsRow';
 export { Tag } from './ui/Tag';
-export { Text, TextSpan } from './ui/Text';
+export { FontScalingContext, Text, TextSpan } from './ui/Text';
 export { TextField } from './ui/TextField';
 export { Touchable } from './ui/Touchable';
 export { ViewTabs } from './ui/ViewTabs';

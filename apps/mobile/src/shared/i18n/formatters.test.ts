@@ -20,7 +20,7 @@ test.each([
 test('formatPastTime gives the day only for an earlier day', () => {
   expect(english.formatPastTime(new Date(2026, 7, 23, 9, 5).toISOString())).toBe('09:05');
   expect(english.formatPastTime(new Date(2026, 7, 22, 9, 5).toISOString())).toBe(
-    'Yesterday, 09:05',
+    'yesterday, 09:05',
   );
 });
 
@@ -60,4 +60,12 @@ test.each([
   [['Ana', 'Bia', 'Caio'], 'Ana, Bia e Caio'],
 ])('formatNameList joins %j as "%s"', (names, expected) => {
   expect(portuguese.formatNameList(names)).toBe(expected);
+});
+
+test.each([
+  [1_080_000, '18 min'],
+  [4_080_000, '1h08'],
+  [188_280_000, '2 d'],
+])('formatShortCountdown formats %d ms as "%s"', (durationMs, expected) => {
+  expect(english.formatShortCountdown(durationMs)).toBe(expected);
 });

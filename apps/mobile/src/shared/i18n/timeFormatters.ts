@@ -1,15 +1,11 @@
 import type { Locale } from '@parciometro/domain';
-import {
-  millisecondsInSecond,
-  secondsInDay,
-  secondsInHour,
-  secondsInMinute,
-} from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import type { TFunction } from 'i18next';
+
+import { formatCountdown, formatShortCountdown } from './countdownFormatters';
 
 const DATE_LOCALES = { en: enUS, 'pt-BR': ptBR };
 const DAYS_PER_WEEK = 7;
@@ -21,31 +17,22 @@ export interface TimeFormatters {
   formatTime: InstantFormatter;
   formatDay: InstantFormatter;
   formatDayAndTime: InstantFormatter;
-  /** The time, preceded by the day unless it is today. */
+  /** For the middle of a sentence: "today, 18:30". */
+  formatInlineDayAndTime: InstantFormatter;
+  /** For the middle of a sentence: the time, preceded by the day unless it is today. */
   formatPastTime: InstantFormatter;
   /** The time if it is today, else the abbreviated weekday. */
   formatTimeOrWeekday: InstantFormatter;
-  formatCountdown: (durationMs: number) => string;
+  formatCountdown: typeof formatCountdown;
+  formatShortCountdown: typeof formatShortCountdown;
 }
 
 function formatTime(instant: string | number): string {
   return format(instant, 'HH:mm');
 }
 
-function formatCountdown(durationMs: number): string {
-  const totalSeconds = Math.max(0, Math.ceil(durationMs / millisecondsInSecond));
-  if (totalSeconds < secondsInMinute) {
-    return `${totalSeconds} s`;
-  }
-  const parts = [
-    { count: Math.floor(totalSeconds / secondsInDay), unit: 'd' },
-    { count: Math.floor((totalSeconds % secondsInDay) / secondsInHour), unit: 'h' },
-    { count: Math.floor((totalSeconds % secondsInHour) / secondsInMinute), unit: 'min' },
-  ];
-  return parts
-    .filter(({ count }) => count > 0)
-    .map(({ count, unit }) => `${count} ${unit}`)
-    .join(' ');
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function createTimeFormatters(locale: Locale, nowMs: number, t: TFunction): TimeFormatters {
@@ -53,26 +40,27 @@ export function createTimeFormatters(locale: Locale, nowMs: number, t: TFunction
   const isToday = (instant: string | number): boolean =>
     differenceInCalendarDays(instant, nowMs) === 0;
 
-  const formatDay: InstantFormatter = (instant) => {
+  const formatInlineDay: InstantFormatter = (instant) => {
     const dayOffset = differenceInCalendarDays(instant, nowMs);
     if (dayOffset === -1) return t('common.days.yesterday');
     if (dayOffset === 0) return t('common.days.today');
     if (dayOffset === 1) return t('common.days.tomorrow');
     const isWithinComingWeek = dayOffset > 0 && dayOffset < DAYS_PER_WEEK;
-    const day = format(instant, isWithinComingWeek ? 'EEE' : 'd MMM', options);
-    return day.charAt(0).toUpperCase() + day.slice(1);
+    return format(instant, isWithinComingWeek ? 'EEE' : 'd MMM', options);
   };
-  const formatDayAndTime: InstantFormatter = (instant) =>
-    `${formatDay(instant)}, ${formatTime(instant)}`;
+  const formatInlineDayAndTime: InstantFormatter = (instant) =>
+    `${formatInlineDay(instant)}, ${formatTime(instant)}`;
 
   return {
     formatTime,
-    formatDay,
-    formatDayAndTime,
+    formatDay: (instant) => capitalizeText(formatInlineDay(instant)),
+    formatDayAndTime: (instant) => capitalizeText(formatInlineDayAndTime(instant)),
+    formatInlineDayAndTime,
     formatPastTime: (instant) =>
-      isToday(instant) ? formatTime(instant) : formatDayAndTime(instant),
+      isToday(instant) ? formatTime(instant) : formatInlineDayAndTime(instant),
     formatTimeOrWeekday: (instant) =>
       isToday(instant) ? formatTime(instant) : format(instant, 'EEE', options).slice(0, 3),
     formatCountdown,
+    formatShortCountdown,
   };
 }

@@ -17,7 +17,7 @@ function listPlaceholders(translations: object) {
   return Object.fromEntries(
     flattenTranslations(translations).map(([key, text]) => [
       key,
-      [...new Set(text.match(/{{\w+}}/g))].sort(),
+      [...new Set(text.match(/{{.+?}}/g))].sort(),
     ]),
   );
 }

@@ -9,18 +9,18 @@ import { useLineupEntryLabel } from './useLineupEntryLabel';
 interface ScoredPitchPlayerProps {
   entry: LineupEntry;
   isFinal?: boolean;
-  isCompact?: boolean;
+  isReserve?: boolean;
   onPress?: () => void;
 }
 
 export function ScoredPitchPlayer({
   entry,
   isFinal = false,
-  isCompact,
+  isReserve = false,
   onPress,
 }: ScoredPitchPlayerProps): ReactElement {
   const { formatPoints, formatTimeOrWeekday } = useFormatters();
-  const accessibilityLabel = useLineupEntryLabel(entry, isFinal);
+  const accessibilityLabel = useLineupEntryLabel(entry, { isFinal, isReserve });
   const { match, hasPlayed, isMatchOver, countedPoints } = entry;
   const showsKickoff = countedPoints === null && match !== null && !isMatchOver;
   const notPlayedIcon = isMatchOver ? 'close-circle-outline' : 'time-outline';
@@ -31,9 +31,9 @@ export function ScoredPitchPlayer({
       accessibilityLabel={accessibilityLabel}
       isCaptain={entry.isCaptain}
       isLuxuryReserve={entry.isLuxuryReserve}
-      tone={hasPlayed ? undefined : 'warning'}
+      tone={hasPlayed || isReserve ? undefined : 'warning'}
       icon={hasPlayed ? undefined : notPlayedIcon}
-      isCompact={isCompact}
+      isCompact={isReserve}
       onPress={onPress}
     />
   );

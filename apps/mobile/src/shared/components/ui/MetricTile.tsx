@@ -12,7 +12,7 @@ interface MetricTileProps {
 
 export function MetricTile({ label, value, color }: MetricTileProps): ReactElement {
   return (
-    <Card accessibilityLabel={`${label}, ${value}`} className="flex-auto gap-0.5 p-3">
+    <Card accessibilityLabel={`${label}, ${value}`} className="shrink grow gap-0.5 p-3">
       <Text isFitted variant="caption" color="textSecondary">
         {label}
       </Text>

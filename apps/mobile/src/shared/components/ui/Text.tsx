@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -23,6 +23,9 @@ const WEIGHT_STYLES = {
 const TABULAR_NUMERALS: TextStyle = { fontVariant: ['tabular-nums'] };
 const FITTED_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.5 };
 
+/** False inside a view that is captured as an image, which must not depend on the font size. */
+export const FontScalingContext = createContext(true);
+
 interface TextSpanProps {
   color?: ColorToken;
   weight?: keyof typeof WEIGHT_STYLES;
@@ -44,9 +47,11 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const colors = useThemeColors();
+  const allowsFontScaling = use(FontScalingContext);
   const isLarge = variant === 'score' || variant === 'screenTitle';
   return (
     <NativeText
+      allowFontScaling={allowsFontScaling}
       maxFontSizeMultiplier={isLarge ? CONSTRAINED_FONT_SCALE : MAX_FONT_SCALE}
       {...(isFitted && FITTED_PROPS)}
       {...textProps}

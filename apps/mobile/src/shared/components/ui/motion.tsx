@@ -1,12 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, {
-  type CSSAnimationProperties,
-  cubicBezier,
-  useReducedMotion,
-} from 'react-native-reanimated';
+import Animated, { type CSSStyle, cubicBezier, useReducedMotion } from 'react-native-reanimated';
 
-const ENTRANCE: CSSAnimationProperties = {
+const ENTRANCE: CSSStyle<ViewStyle> = {
   animationName: {
     from: { opacity: 0, transform: [{ translateY: 8 }] },
     to: { opacity: 1, transform: [{ translateY: 0 }] },
@@ -15,7 +11,7 @@ const ENTRANCE: CSSAnimationProperties = {
   animationTimingFunction: cubicBezier(0.33, 1, 0.68, 1),
 };
 
-const PULSE: CSSAnimationProperties = {
+const PULSE: CSSStyle<ViewStyle> = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.4 } },
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

@@ -1,3 +1,4 @@
+import app from './app.json';
 import auth from './auth.json';
 import backup from './backup.json';
 import common from './common.json';
@@ -18,6 +19,7 @@ import sharing from './sharing.json';
 import teams from './teams.json';
 
 export const ptBR = {
+  app,
   auth,
   backup,
   common,

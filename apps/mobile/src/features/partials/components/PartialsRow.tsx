@@ -1,0 +1,93 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TeamShield, Text } from '@/shared/components';
+import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
+import { useFormatters } from '@/shared/i18n';
+
+import { usePartialsRowLabel } from '../hooks/usePartialsRowLabel';
+import type { PartialsRowData, PointsKind } from '../hooks/usePartialsRows';
+import { PointsAnnotation } from './PointsAnnotation';
+import { RemovableRow } from './RemovableRow';
+import { RowStatus } from './RowStatus';
+
+interface PartialsRowProps extends PartialsRowData {
+  round: number | null;
+  pointsKind: PointsKind;
+  isOwnTeam: boolean;
+  onOpen: (teamId: number) => void;
+  onRemove: (teamId: number) => void;
+  onRetry: () => void;
+}
+
+export const PartialsRow = memo(function PartialsRow({
+  round,
+  pointsKind,
+  isOwnTeam,
+  onOpen,
+  onRemove,
+  onRetry,
+  ...row
+}: PartialsRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatPoints } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
+  const accessibilityLabel = usePartialsRowLabel(row, pointsKind, isOwnTeam);
+  const { teamId, team, position, points } = row;
+  const pointsColor = pointsKind === 'projected' ? 'info' : 'textPrimary';
+  const annotation = (
+    <PointsAnnotation
+      seriesKey={`${teamId}:${round}:${pointsKind}`}
+      points={points}
+      projectedPoints={row.projectedPoints}
+    />
+  );
+  return (
+    <RemovableRow
+      rowId={teamId}
+      accessibilityLabel={accessibilityLabel}
+      isHighlighted={isOwnTeam}
+      onPress={row.status === 'failed' ? onRetry : () => onOpen(teamId)}
+      onRemove={() => onRemove(teamId)}
+    >
+      <Text
+        variant="label"
+        weight="bold"
+        color={position === 1 ? 'warning' : 'textSecondary'}
+        className="min-w-[18px] text-center"
+      >
+        {formatNumber(position)}
+      </Text>
+      <TeamShield url={team.shieldUrl} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="rowTitle" numberOfLines={isNarrow ? 2 : 1} className="flex-1">
+            {team.name}
+          </Text>
+          {!isNarrow && annotation}
+          <Text variant="points" color={points === null ? 'textSecondary' : pointsColor}>
+            {formatPoints(points)}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-end gap-x-1.5">
+          <View className="min-h-[18px] min-w-10 flex-1 flex-row items-center">
+            <Text variant="caption" color="textSecondary" numberOfLines={1} className="shrink">
+              {team.ownerNickname}
+            </Text>
+            {isOwnTeam && (
+              <Text
+                variant="caption"
+                weight="bold"
+                color="accentText"
+                className="shrink-0"
+              >{` · ${t('common.you')}`}</Text>
+            )}
+          </View>
+          {isNarrow && annotation}
+          <RowStatus row={row} isFinal={pointsKind === 'final'} />
+        </View>
+      </View>
+    </RemovableRow>
+  );
+});

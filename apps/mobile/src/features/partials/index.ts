@@ -1,0 +1,1 @@
+export { PartialsScreen } from './components/PartialsScreen';

@@ -1,0 +1,2 @@
+export { PrivacyScreen } from './components/PrivacyScreen';
+export { SettingsScreen } from './components/SettingsScreen';

@@ -1,0 +1,85 @@
+import { STARTER_COUNT } from '@parciometro/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScoreCorrectionsCard } from '@/features/corrections';
+import { EmptyState, IconButton, Screen, Skeleton, SkeletonRows } from '@/shared/components';
+import type { ScreenProps } from '@/shared/navigation/screenProps';
+import { selectFollowedTeams, useAppSelector, useMarket, useTeamRound } from '@/state';
+
+import { FollowButton, FollowedTeamOptions } from './followControls';
+import { TeamLineup } from './TeamLineup';
+import { TeamMetrics } from './TeamMetrics';
+import { TeamScoreCard } from './TeamScoreCard';
+
+function HeaderActions({ route: { params } }: ScreenProps<'TeamDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon="git-compare-outline"
+        accessibilityLabel={t('teams.detail.compare')}
+        onPress={() => navigation.navigate('Compare', params)}
+      />
+      <IconButton
+        icon="share-social-outline"
+        accessibilityLabel={t('common.actions.share')}
+        onPress={() => navigation.navigate('TeamShare', params)}
+      />
+    </>
+  );
+}
+
+export function TeamDetailScreen({ route }: ScreenProps<'TeamDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { teamId } = route.params;
+  const { error: marketError, staleness, refresh } = useMarket();
+  const { result, round, context } = useTeamRound(teamId, route.params.round);
+  const { status, teamRound } = result;
+  const followedTeam = useAppSelector(selectFollowedTeams).find((team) => team.teamId === teamId);
+  const team = teamRound?.team ?? followedTeam;
+  return (
+    <Screen
+      title={team?.name ?? t('teams.detail.title')}
+      subtitle={team && [team.ownerNickname, teamRound?.formation].filter(Boolean).join(' · ')}
+      actions={status === 'ready' && <HeaderActions route={route} />}
+      footer={team && !followedTeam && <FollowButton team={team} />}
+      isLoading={status === 'loading'}
+      skeleton={
+        <>
+          <Skeleton className="h-20 rounded-liveCard" />
+          <SkeletonRows rowCount={STARTER_COUNT} />
+        </>
+      }
+      error={marketError ?? (status === 'failed' ? result.error : null)}
+      staleness={staleness}
+      onRefresh={refresh}
+    >
+      {status === 'noRound' && (
+        <EmptyState
+          icon="hourglass-outline"
+          title={t('teams.detail.noRoundTitle')}
+          message={t('errors.round_not_started')}
+        />
+      )}
+      {status === 'noLineup' && (
+        <EmptyState
+          icon="shirt-outline"
+          title={t('common.noLineup')}
+          message={t('teams.detail.noLineupMessage', { round })}
+        />
+      )}
+      {status === 'ready' && teamRound && (
+        <>
+          <TeamScoreCard teamRound={teamRound} context={context} isStale={staleness !== null} />
+          {teamRound.isFinal && <ScoreCorrectionsCard teamId={teamId} round={teamRound.round} />}
+          <TeamLineup teamRound={teamRound} context={context} />
+        </>
+      )}
+      {teamRound && <TeamMetrics teamRound={teamRound} />}
+      {followedTeam && <FollowedTeamOptions teamId={teamId} />}
+    </Screen>
+  );
+}

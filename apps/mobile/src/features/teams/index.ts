@@ -1,0 +1,5 @@
+export { TeamDetailScreen } from './components/TeamDetailScreen';
+export { TeamSearchFeedback } from './components/TeamSearchFeedback';
+export { TeamSearchScreen } from './components/TeamSearchScreen';
+export { useTeamSearch } from './hooks/useTeamSearch';
+export { useUnfollowTeam } from './hooks/useTeamFollowing';
