@@ -1,0 +1,67 @@
+import type { StandingsResponse } from '@parciometro/contract';
+import type { League } from '@parciometro/domain';
+import { useEffect } from 'react';
+import { toApiError, type ApiError } from '@/shared/api/apiError';
+import {
+  leaguesImported,
+  liveDataReceived,
+  selectIsSignedIn,
+  useActionListener,
+  useAppSelector,
+  useQueryState,
+  type DataState,
+} from '@/state';
+import { useGetStandingsInfiniteQuery, type StandingsRequest } from '../api/standingsApi';
+import { isLargeLeague } from '../services/mergeStandingsPages';
+import type { StandingsScope } from '../services/standingsSelection';
+
+export interface NextPage {
+  error: ApiError | null;
+  load: () => void;
+}
+
+interface StandingsPages extends DataState {
+  pages: StandingsResponse[] | undefined;
+  /** Null once every page is loaded. */
+  nextPage: NextPage | null;
+  refetch: () => Promise<unknown>;
+}
+
+function buildRequest(
+  leagueId: string,
+  { filter, round, startsPeriod }: StandingsScope,
+): StandingsRequest {
+  // A table that starts from zero needs only the members, so it shares the championship's response.
+  if (startsPeriod) return { leagueId, filter: 'championship' };
+  return filter === 'round' && round !== null
+    ? { leagueId, filter, period: round }
+    : { leagueId, filter };
+}
+
+export function useStandingsPages(league: League, scope: StandingsScope): StandingsPages {
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  // Opening or pulling a large league restarts it at page 1. A background refetch keeps every page.
+  const query = useGetStandingsInfiniteQuery(buildRequest(league.leagueId, scope), {
+    refetchCachedPages: !isLargeLeague(league),
+  });
+  const { hasNextPage, isFetching, isError, isFetchNextPageError, fetchNextPage, refetch } = query;
+  const dataState = useQueryState(isFetchNextPageError ? { ...query, error: undefined } : query);
+
+  const pages = query.currentData?.pages;
+  const needsNextPage = !isLargeLeague(league) && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (pages && needsNextPage) void fetchNextPage();
+  }, [pages, needsNextPage, fetchNextPage]);
+
+  function retryFailedRequest(): void {
+    if (isError && isSignedIn) void refetch({ refetchCachedPages: true });
+  }
+  useActionListener(liveDataReceived, retryFailedRequest);
+  useActionListener(leaguesImported, retryFailedRequest);
+
+  const nextPage: NextPage = {
+    error: isFetchNextPageError ? toApiError(query.error) : null,
+    load: () => void fetchNextPage(),
+  };
+  return { ...dataState, pages, nextPage: hasNextPage ? nextPage : null, refetch };
+}
