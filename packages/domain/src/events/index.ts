@@ -1,1 +1,4 @@
-export {};
+export * from './buildGoalNotification';
+export * from './detectRoundEvents';
+export * from './formatNameList';
+export * from './matchMinute';

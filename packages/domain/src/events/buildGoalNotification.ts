@@ -1,0 +1,91 @@
+import { multiplyDecimal } from '../decimal';
+import type { GoalEvent, LineupSelection, Locale, Team } from '../model';
+import { formatPoints } from '../text';
+import { formatNameList } from './formatNameList';
+import { GOAL_MESSAGES } from './goalMessages';
+
+/** An alert older than this is no longer sent or displayed. */
+export const GOAL_ALERT_TTL_MS = 10 * 60_000;
+
+/** The Android notification channel of goal alerts. */
+export const GOAL_CHANNEL_ID = 'goals';
+
+// Both limits keep the push payload under the platforms' 4,096 bytes.
+const MAX_NAMED_TEAM_COUNT = 5;
+const MAX_NAME_CODE_POINT_COUNT = 40;
+
+export type AlertTeam = Pick<Team, 'teamId' | 'name'> &
+  Pick<LineupSelection, 'lineup' | 'captainId'>;
+
+export interface GoalNotification {
+  title: string;
+  body: string;
+  /** Equal for a goal and its annulment, so that the later alert replaces the earlier one. */
+  collapseId: string;
+  /** The team that a tap opens. */
+  teamId: number;
+}
+
+interface GoalNotificationInput {
+  event: GoalEvent;
+  /** The followed teams with their lineups of `event.round`, most relevant first. */
+  teams: readonly AlertTeam[];
+  locale: Locale;
+  captainFactor: number;
+}
+
+export function buildGoalCollapseId({ season, round, playerId, ordinal }: GoalEvent): string {
+  return `goal-${season}-${round}-${playerId}-${ordinal}`;
+}
+
+function truncateName(name: string): string {
+  const codePoints = [...name];
+  if (codePoints.length <= MAX_NAME_CODE_POINT_COUNT) return name;
+  return `${codePoints.slice(0, MAX_NAME_CODE_POINT_COUNT - 1).join('')}…`;
+}
+
+function formatTeamNames(teams: readonly AlertTeam[], locale: Locale): string {
+  const names = teams.slice(0, MAX_NAMED_TEAM_COUNT).map(({ name }) => truncateName(name));
+  const remainingCount = teams.length - names.length;
+  if (remainingCount > 0) names.push(GOAL_MESSAGES[locale].formatRemainingTeams(remainingCount));
+  return formatNameList(names, locale);
+}
+
+function formatMatchState({ scoreline, minute }: GoalEvent): string {
+  return [scoreline, minute === null ? null : `${minute}’`].filter(Boolean).join(' · ');
+}
+
+function formatBody({ event, teams, locale, captainFactor }: GoalNotificationInput): string {
+  const { formatCaptainPoints, formatTeamPoints } = GOAL_MESSAGES[locale];
+  const isCaptainOf = (team: AlertTeam): boolean => team.captainId === event.playerId;
+  const groups = [
+    { teams: teams.filter(isCaptainOf), factor: captainFactor, formatLine: formatCaptainPoints },
+    { teams: teams.filter((team) => !isCaptainOf(team)), factor: 1, formatLine: formatTeamPoints },
+  ];
+  const pointsLines = groups
+    .filter((group) => group.teams.length > 0)
+    .map((group) =>
+      group.formatLine(
+        formatPoints(multiplyDecimal(event.points, group.factor), locale, { isSigned: true }),
+        formatTeamNames(group.teams, locale),
+      ),
+    );
+  return [...pointsLines, formatMatchState(event)].filter(Boolean).join('\n');
+}
+
+/** One alert for a goal or its annulment; null when no team has the scorer as a starter. */
+export function buildGoalNotification(input: GoalNotificationInput): GoalNotification | null {
+  const { event, locale } = input;
+  const teams = input.teams.filter(({ lineup }) => lineup.includes(event.playerId));
+  const [firstTeam] = teams;
+  if (!firstTeam) return null;
+
+  const { formatGoalTitle, formatAnnulledTitle } = GOAL_MESSAGES[locale];
+  const formatTitle = event.type === 'goal' ? formatGoalTitle : formatAnnulledTitle;
+  return {
+    title: formatTitle(truncateName(event.playerName)),
+    body: formatBody({ ...input, teams }),
+    collapseId: buildGoalCollapseId(event),
+    teamId: firstTeam.teamId,
+  };
+}
