@@ -1,1 +1,6 @@
-export {};
+export * from './editDraft';
+export * from './fillEmptySlots';
+export * from './formationSlots';
+export { computeBalance, type LineupContext } from './lineupContext';
+export * from './playerPicker';
+export * from './validateLineup';
