@@ -12,7 +12,9 @@ export const GOAL_CHANNEL_ID = 'goals';
 
 // Both limits keep the push payload under the platforms' 4,096 bytes.
 const MAX_NAMED_TEAM_COUNT = 5;
-const MAX_NAME_CODE_POINT_COUNT = 40;
+const MAX_ALERT_NAME_LENGTH = 40;
+
+const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
 export type AlertTeam = Pick<Team, 'teamId' | 'name'> &
   Pick<LineupSelection, 'lineup' | 'captainId'>;
@@ -39,9 +41,8 @@ export function buildGoalCollapseId({ season, round, playerId, ordinal }: GoalEv
 }
 
 function truncateName(name: string): string {
-  const codePoints = [...name];
-  if (codePoints.length <= MAX_NAME_CODE_POINT_COUNT) return name;
-  return `${codePoints.slice(0, MAX_NAME_CODE_POINT_COUNT - 1).join('')}…`;
+  if (name.length <= MAX_ALERT_NAME_LENGTH) return name;
+  return `${name.slice(0, MAX_ALERT_NAME_LENGTH - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`;
 }
 
 function formatTeamNames(teams: readonly AlertTeam[], locale: Locale): string {
