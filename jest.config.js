@@ -31,6 +31,9 @@ function createProject(platform, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.cjs'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/phone/emptyModule.cjs',
+      // Metro bundles the sources. In the CommonJS build, some callbacks do not compile to worklets.
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+        'react-native-gesture-handler/src/components/$1',
       '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
     },
     transform: {

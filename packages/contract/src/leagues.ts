@@ -1,4 +1,5 @@
 import {
+  idSchema,
   leagueSchema,
   roundSchema,
   standingFilterSchema,
@@ -28,6 +29,8 @@ export const standingsResponseSchema = z.object({
   rows: z.array(standingRowSchema),
   /** The user's row, on whichever page it lies. */
   userRow: standingRowSchema.nullable(),
+  /** Teams whose round was still loading, so their rows lack values: request the page again. */
+  pendingTeamIds: z.array(idSchema),
   teamCount: z.int(),
   nextPage: z.int().nullable(),
 });

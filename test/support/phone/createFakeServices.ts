@@ -25,8 +25,11 @@ export function createFakeServices(server: FakeServer): Services {
       captureView: jest.fn(async () => 'file:///cache/card.png'),
       shareImage: jest.fn(async () => {}),
     },
-    fileTransfer: {},
-    inAppBrowser: {},
+    fileTransfer: {
+      shareJsonFile: jest.fn(async () => {}),
+      pickJsonFile: jest.fn(async () => null),
+    },
+    inAppBrowser: { openPage: jest.fn(async () => {}) },
     WebSignInView: () => null,
   };
 }

@@ -1,1 +1,2 @@
-export {};
+export * from './compareLineups';
+export * from './estimateWinProbability';

@@ -14,7 +14,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
       <Tab.Screen
         name="Partials"
         component={PartialsScreen}

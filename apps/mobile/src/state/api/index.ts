@@ -1,4 +1,4 @@
 export { api } from './api';
 export * from './playersApi';
 export { requestJson } from './requestJson';
-export { useQueryState } from './useQueryState';
+export { useQueryState, type DataState } from './useQueryState';

@@ -23,8 +23,8 @@ function selectStalenessCause(state: RootState): Staleness['cause'] | null {
   return snapshot?.staleSince ? 'gameUnreachable' : null;
 }
 
-function selectLastUpdatedAt(state: RootState): string | null {
-  if (selectStalenessCause(state) === null) return null;
+/** The last time at which the stored scores were known to be current. */
+export function selectLastUpdatedAt(state: RootState): string | null {
   const { snapshot, receivedAt } = state.live.cache;
   return snapshot?.staleSince ?? receivedAt;
 }

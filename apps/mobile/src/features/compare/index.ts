@@ -1,0 +1,3 @@
+export { CompareScreen } from './components/CompareScreen';
+export { WinProbabilityBar } from './components/WinProbabilityBar';
+export { useWinPercentage } from './hooks/useWinPercentage';

@@ -1,0 +1,1 @@
+export { ScoreCorrectionsCard } from './components/ScoreCorrectionsCard';

@@ -1,0 +1,2 @@
+export { SharePreview } from './components/SharePreview';
+export { TeamShareScreen } from './components/TeamShareScreen';

@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import { App } from '@/app/App';
+import type { Services } from '@/platform/services';
+import { browserFileTransfer } from '../stand-ins/fileTransfer';
+import { browserImageSharing } from '../stand-ins/imageSharing';
+import { IframeWebSignInView } from '../stand-ins/IframeWebSignInView';
+import { newTabBrowser } from '../stand-ins/inAppBrowser';
+import { browserTokenStore } from '../stand-ins/tokenStore';
+
+// Browser tests share one build of the preview, so each passes its own server as `?api=`.
+const apiBaseUrl =
+  new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_API_URL;
+if (!apiBaseUrl) throw new Error('EXPO_PUBLIC_API_URL or the "api" query parameter must be set');
+
+const services: Services = {
+  apiBaseUrl,
+  fetch: (url, init) => fetch(url, init),
+  tokenStore: browserTokenStore,
+  imageSharing: browserImageSharing,
+  fileTransfer: browserFileTransfer,
+  inAppBrowser: newTabBrowser,
+  WebSignInView: IframeWebSignInView,
+};
+
+registerRootComponent(() => <App services={services} />);
