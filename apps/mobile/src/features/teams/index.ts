@@ -1,3 +1,4 @@
+export { TeamActions } from './components/TeamActions';
 export { TeamDetailScreen } from './components/TeamDetailScreen';
 export { TeamSearchFeedback } from './components/TeamSearchFeedback';
 export { TeamSearchScreen } from './components/TeamSearchScreen';

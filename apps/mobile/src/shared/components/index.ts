@@ -33,6 +33,7 @@ export { Screen } from './layout/Screen';
 export { SectionHeading } from './layout/SectionHeading';
 export { SheetPanel } from './layout/SheetPanel';
 export { createTabIcon, TabBar } from './layout/TabBar';
+export { useRefreshControl } from './layout/useRefreshControl';
 export { Button } from './ui/Button';
 export { Card, LiveCard } from './ui/Card';
 export { Checkbox } from './ui/Checkbox';

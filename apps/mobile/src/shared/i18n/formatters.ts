@@ -1,11 +1,11 @@
 import {
   formatDecimal,
   formatMoney,
+  formatNameList,
   formatPoints,
   type Locale,
   UNKNOWN_VALUE_TEXT,
 } from '@parciometro/domain';
-import type { TFunction } from 'i18next';
 
 import { createTranslator } from './createI18n';
 import { createTimeFormatters, type TimeFormatters } from './timeFormatters';
@@ -29,13 +29,6 @@ export interface Formatters extends TimeFormatters {
   formatNameList: (names: readonly string[]) => string;
 }
 
-function formatNameList(names: readonly string[], t: TFunction): string {
-  const last = names.at(-1) ?? '';
-  return names.length > 1
-    ? t('common.nameList', { others: names.slice(0, -1).join(', '), last })
-    : last;
-}
-
 /** `nowMs` decides which day is "today". */
 export function createFormatters(locale: Locale, nowMs: number): Formatters {
   const t = createTranslator(locale);
@@ -52,6 +45,6 @@ export function createFormatters(locale: Locale, nowMs: number): Formatters {
     formatNumber,
     formatPosition: (value) =>
       value === null ? UNKNOWN_VALUE_TEXT : t('common.position', { position: formatNumber(value) }),
-    formatNameList: (names) => formatNameList(names, t),
+    formatNameList: (names) => formatNameList(names, locale),
   };
 }

@@ -50,8 +50,8 @@ test('every weighted scout has a name', () => {
 test('interpolates user text literally', () => {
   const t = createTranslator('en');
 
-  expect(t('common.nameList', { others: 'A & <B>', last: '$t(common.you) $&' })).toBe(
-    'A & <B> and $t(common.you) $&',
+  expect(t('teams.following.added', { name: '<A> & $t(common.you) $&' })).toBe(
+    '<A> & $t(common.you) $& added to Partials',
   );
 });
 

@@ -1,6 +1,11 @@
-import { MAX_FOLLOWED_TEAM_COUNT, type FollowedTeam, type Team } from '@parciometro/domain';
+import {
+  findNewTeams,
+  MAX_FOLLOWED_TEAM_COUNT,
+  type FollowedTeam,
+  type Team,
+} from '@parciometro/domain';
 import type { AppThunk } from '../store';
-import { findNewTeams, selectFollowedTeams, teamsFollowed } from './followedTeamsSlice';
+import { selectFollowedTeams, teamsFollowed } from './followedTeamsSlice';
 
 export interface FollowResult {
   /** False when the new teams exceed the limit, and so none was added. */

@@ -1,9 +1,9 @@
 import {
+  findNewTeams,
   followedTeamSchema,
   idSchema,
   MAX_FOLLOWED_TEAM_COUNT,
   type FollowedTeam,
-  type Team,
 } from '@parciometro/domain';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
@@ -18,16 +18,6 @@ export const followedTeamsStateSchema = z.object({
 });
 
 const initialState: z.infer<typeof followedTeamsStateSchema> = { teams: [], guestTeamId: null };
-
-/** The `candidates` that are not among `followedTeams`, each once. */
-export function findNewTeams<Candidate extends Team>(
-  candidates: readonly Candidate[],
-  followedTeams: readonly Team[],
-): Candidate[] {
-  const candidatesById = new Map(candidates.map((team) => [team.teamId, team]));
-  for (const { teamId } of followedTeams) candidatesById.delete(teamId);
-  return [...candidatesById.values()];
-}
 
 export const followedTeamsSlice = createSlice({
   name: 'followedTeams',

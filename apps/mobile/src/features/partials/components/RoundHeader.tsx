@@ -4,36 +4,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LiveCard, LiveLabel, Pill, Text } from '@/shared/components';
+import { LiveCard, Pill, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 import { selectSnapshot, useAppSelector } from '@/state';
 
 import { DeadlineCountdown, NextUpdateCountdown } from './countdowns';
+import { MarketLabel } from './MarketLabel';
 import { MatchProgress } from './MatchProgress';
 
 interface RoundHeaderProps {
   market: MarketStatus;
   isStale: boolean;
-}
-
-function MarketLabel({
-  market,
-  isStale,
-  isLive,
-}: RoundHeaderProps & { isLive: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const label = t(`common.marketStatuses.${market.status}`);
-  if (isLive) {
-    return <LiveLabel label={`${t('common.live')} · ${label}`} />;
-  }
-  if (market.status === 'open' && !isStale) {
-    return <LiveLabel label={label} color="positive" isPulsing={false} />;
-  }
-  return (
-    <Text variant="overline" color="textSecondary" className="shrink">
-      {label}
-    </Text>
-  );
 }
 
 interface HeaderCardProps extends RoundHeaderProps {

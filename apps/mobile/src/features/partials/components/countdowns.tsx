@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Pill, Text } from '@/shared/components';
+import { useRemainingMs } from '@/shared/hooks/useRemainingMs';
 import { useFormatters } from '@/shared/i18n';
 import { selectIsOnline, selectIsStreamConnected, selectNextPollAt, useAppSelector } from '@/state';
-
-import { useRemainingMs } from '../hooks/useRemainingMs';
 
 export function DeadlineCountdown({ closesAt }: { closesAt: string }): ReactElement {
   const { t } = useTranslation();

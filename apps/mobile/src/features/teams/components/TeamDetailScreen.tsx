@@ -1,36 +1,17 @@
 import { STARTER_COUNT } from '@parciometro/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScoreCorrectionsCard } from '@/features/corrections';
-import { EmptyState, IconButton, Screen, Skeleton, SkeletonRows } from '@/shared/components';
+import { EmptyState, Screen, Skeleton, SkeletonRows } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/screenProps';
 import { selectFollowedTeams, useAppSelector, useMarket, useTeamRound } from '@/state';
 
 import { FollowButton, FollowedTeamOptions } from './followControls';
+import { TeamActions } from './TeamActions';
 import { TeamLineup } from './TeamLineup';
 import { TeamMetrics } from './TeamMetrics';
 import { TeamScoreCard } from './TeamScoreCard';
-
-function HeaderActions({ route: { params } }: ScreenProps<'TeamDetail'>): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <>
-      <IconButton
-        icon="git-compare-outline"
-        accessibilityLabel={t('teams.detail.compare')}
-        onPress={() => navigation.navigate('Compare', params)}
-      />
-      <IconButton
-        icon="share-social-outline"
-        accessibilityLabel={t('common.actions.share')}
-        onPress={() => navigation.navigate('TeamShare', params)}
-      />
-    </>
-  );
-}
 
 export function TeamDetailScreen({ route }: ScreenProps<'TeamDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +25,7 @@ export function TeamDetailScreen({ route }: ScreenProps<'TeamDetail'>): ReactEle
     <Screen
       title={team?.name ?? t('teams.detail.title')}
       subtitle={team && [team.ownerNickname, teamRound?.formation].filter(Boolean).join(' · ')}
-      actions={status === 'ready' && <HeaderActions route={route} />}
+      actions={status === 'ready' && <TeamActions {...route.params} />}
       footer={team && !followedTeam && <FollowButton team={team} />}
       isLoading={status === 'loading'}
       skeleton={

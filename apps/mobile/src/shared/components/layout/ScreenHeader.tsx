@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 
 export interface ScreenHeaderProps {
   title?: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   variant?: 'tab' | 'pushed' | 'modal';
   onBack?: () => void;
   actions?: ReactNode;

@@ -69,8 +69,12 @@ export function Text({
 /** A run inside a `Text`, which inherits whatever it does not set. */
 export function TextSpan({ color, weight, children }: TextSpanProps): ReactElement {
   const colors = useThemeColors();
+  const allowsFontScaling = use(FontScalingContext);
   return (
-    <NativeText style={[color && { color: colors[color] }, weight && WEIGHT_STYLES[weight]]}>
+    <NativeText
+      allowFontScaling={allowsFontScaling}
+      style={[color && { color: colors[color] }, weight && WEIGHT_STYLES[weight]]}
+    >
       {children}
     </NativeText>
   );

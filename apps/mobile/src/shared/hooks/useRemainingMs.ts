@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useNow } from '@/shared/hooks/useNow';
+import { useNow } from './useNow';
 
 const SECONDS_THRESHOLD_MS = 90_000;
 const SECONDS_TICK_MS = 1000;
