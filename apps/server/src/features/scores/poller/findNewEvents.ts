@@ -1,0 +1,19 @@
+import { detectRoundEvents, type DetectedEvent, type LiveSnapshot } from '@parciometro/domain';
+import type { GameScores } from '../../../game/mappers/scores';
+import type { StoredSnapshot } from '../repository';
+
+export function findNewEvents(
+  { snapshot: previous, hasScoreBaseline }: StoredSnapshot,
+  snapshot: LiveSnapshot,
+  { players, clubs }: GameScores,
+): DetectedEvent[] {
+  const previousScores = hasScoreBaseline ? previous.scores : null;
+  const at = snapshot.updatedAt;
+  const events = detectRoundEvents({ ...snapshot, previousScores, players, clubs, at });
+  if (previous.scores.length > 0) return events;
+  // An empty feed beside a finished match was a fault of the game, so that match's scouts are old.
+  const finishedMatches = previous.matches.filter(({ status }) => status === 'finished');
+  return events.filter(
+    (event) => !finishedMatches.some(({ matchId }) => matchId === event.matchId),
+  );
+}

@@ -1,0 +1,61 @@
+import {
+  indexByPlayerId,
+  indexMatchesByClubId,
+  type LivePlayerScore,
+  type LiveSnapshot,
+  type Match,
+} from '@parciometro/domain';
+import { sortBy } from 'es-toolkit';
+import type { ScoredPlayer } from '../../../game/mappers/scores';
+
+type RoundContent = Pick<LiveSnapshot, 'scores' | 'matches'>;
+
+/** What one poll read for the current round. A failed request gives an empty list. */
+export interface PolledRound {
+  round: number;
+  players: ScoredPlayer[];
+  matches: Match[];
+}
+
+/** A finished match looks in play while the game omits the periods of all matches. */
+function keepFinishedStatus(polled: Match, stored: Match | undefined): Match {
+  const isPeriodOmitted = polled.homeScore !== null && polled.period === null;
+  const hasFinished = stored?.status === 'finished' && stored.kickoffAt === polled.kickoffAt;
+  return hasFinished && isPeriodOmitted ? { ...polled, status: 'finished' } : polled;
+}
+
+function applyKickoff(match: Match, nowMs: number): Match {
+  const hasKickedOff = match.isValid && Date.parse(match.kickoffAt) <= nowMs;
+  return match.status === 'scheduled' && hasKickedOff ? { ...match, status: 'inPlay' } : match;
+}
+
+function mergeMatches(stored: Match[], polled: Match[], nowMs: number): Match[] {
+  const matchesById = new Map(stored.map((match) => [match.matchId, applyKickoff(match, nowMs)]));
+  for (const match of polled) {
+    matchesById.set(match.matchId, keepFinishedStatus(match, matchesById.get(match.matchId)));
+  }
+  return sortBy([...matchesById.values()], ['kickoffAt', 'matchId']);
+}
+
+function mergeScores(
+  stored: LivePlayerScore[],
+  { round, players }: PolledRound,
+  matches: Match[],
+): LivePlayerScore[] {
+  const matchesByClubId = indexMatchesByClubId(matches);
+  const polled = players.map(({ playerId, clubId, hasPlayed, points, scouts }) => {
+    const isBeforeMatch = matchesByClubId.get(clubId)?.status === 'scheduled';
+    return { playerId, round, hasPlayed: hasPlayed && !isBeforeMatch, points, scouts };
+  });
+  return sortBy([...indexByPlayerId([...stored, ...polled]).values()], ['playerId']);
+}
+
+/** A player or match that is missing from `polled` keeps its stored entry. */
+export function mergePoll(
+  stored: RoundContent | undefined,
+  polled: PolledRound,
+  nowMs: number,
+): RoundContent {
+  const matches = mergeMatches(stored?.matches ?? [], polled.matches, nowMs);
+  return { scores: mergeScores(stored?.scores ?? [], polled, matches), matches };
+}

@@ -1,0 +1,62 @@
+import { fileURLToPath } from 'node:url';
+import { once } from 'es-toolkit';
+import { createApp } from './createApp';
+import { createFeatures } from './createFeatures';
+import { createServices } from './createServices';
+import { waitForFreshState } from './features/scores/synchronization';
+import type { Config } from './shared/config';
+import { runMigrations } from './shared/database';
+import { listenOnPort, type HttpListener } from './shared/http/listen';
+import { serveMetrics } from './shared/http/serveMetrics';
+import { startJobs } from './shared/jobs';
+import { createLogger } from './shared/logger';
+
+// The same relative path holds for the bundle in dist/.
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+
+/** The port opens once there is a snapshot to serve, or after this long without one. */
+const FIRST_POLL_TIMEOUT_MS = 3_000;
+
+export interface RunningServer {
+  url: string;
+  /** Hands over leadership, ends the streams, and lets requests in progress finish. */
+  stop: () => Promise<void>;
+}
+
+/** Migrates the database, then starts the background jobs and the HTTP listeners. */
+export async function startServer(config: Config): Promise<RunningServer> {
+  const logger = createLogger(config.logLevel);
+  await runMigrations(config.databaseUrl, MIGRATIONS_DIRECTORY, logger);
+  const services = createServices(config, logger);
+  const { jobs, ...routers } = createFeatures(services);
+  const app = createApp({ config, logger, ...routers });
+  const listeners: HttpListener[] = [];
+  const stopJobs = startJobs(jobs);
+
+  async function drainRequests(): Promise<void> {
+    services.scoreStream.close();
+    await Promise.all(listeners.map((listener) => listener.close()));
+    // Also releases the jobs that are waiting for the game.
+    services.transport.close();
+  }
+
+  const stop = once(async () => {
+    await Promise.all([stopJobs(), drainRequests()]);
+    await services.database.end();
+    logger.info('server stopped');
+  });
+
+  try {
+    await waitForFreshState(services.liveRound, FIRST_POLL_TIMEOUT_MS);
+    if (config.metricsPort !== undefined) {
+      listeners.push(await serveMetrics(services.metrics, config.metricsPort));
+    }
+    const listener = await listenOnPort(app.fetch, config.port);
+    listeners.push(listener);
+    logger.info({ url: listener.url }, 'server listening');
+    return { url: listener.url, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
