@@ -6,8 +6,11 @@ import { teamSchema } from './team';
 export const KNOCKOUT_SIZES = [4, 8, 16, 32, 64] as const;
 export type KnockoutSize = (typeof KNOCKOUT_SIZES)[number];
 
+/** A finished knockout of 64 teams takes about 40 kB, and all share a storage key of up to 1 MB. */
+export const MAX_KNOCKOUT_COUNT = 20;
+
 /** One side's official points, and its value after the match's round. */
-const knockoutResultSchema = z.object({ finalPoints: decimalSchema, value: decimalSchema });
+export const knockoutResultSchema = z.object({ finalPoints: decimalSchema, value: decimalSchema });
 export type KnockoutResult = z.infer<typeof knockoutResultSchema>;
 
 export const knockoutMatchSchema = z.object({
@@ -21,6 +24,8 @@ export const knockoutMatchSchema = z.object({
   homeResult: knockoutResultSchema.nullable(),
   awayResult: knockoutResultSchema.nullable(),
   winnerId: idSchema.nullable(),
+  /** True once the results were read at a time when the game could no longer correct them. */
+  isConfirmed: z.boolean(),
 });
 export type KnockoutMatch = z.infer<typeof knockoutMatchSchema>;
 
