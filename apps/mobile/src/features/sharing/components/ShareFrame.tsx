@@ -16,13 +16,12 @@ export interface ShareFrameProps {
   isFinal: boolean;
   /** The time of partial scores. Default: the last update of the live scores. */
   updatedAt?: string;
+  /** Replaces the line that says whether the scores are partial or final. */
+  stamp?: string;
   children?: ReactNode;
 }
 
-function ResultStamp({
-  isFinal,
-  updatedAt,
-}: Pick<ShareFrameProps, 'isFinal' | 'updatedAt'>): ReactElement {
+function ResultStamp({ isFinal, updatedAt, stamp }: Omit<ShareFrameProps, 'badge'>): ReactElement {
   const { t } = useTranslation();
   const { formatInlineDayAndTime } = useFormatters();
   const lastUpdatedAt = useAppSelector((state) => updatedAt ?? selectLastUpdatedAt(state));
@@ -30,7 +29,7 @@ function ResultStamp({
     lastUpdatedAt && t('sharing.partialStamp', { time: formatInlineDayAndTime(lastUpdatedAt) });
   return (
     <Text variant="caption" weight="bold" className="text-center">
-      {isFinal ? t('common.finalPoints') : partialStamp}
+      {stamp ?? (isFinal ? t('common.finalPoints') : partialStamp)}
     </Text>
   );
 }
@@ -38,10 +37,9 @@ function ResultStamp({
 /** The frame of every shared image. It ignores the user's theme and font size. */
 export function ShareFrame({
   badge,
-  isFinal,
-  updatedAt,
   children,
   ref,
+  ...stampProps
 }: ShareFrameProps & { ref: Ref<View> }): ReactElement {
   const { t } = useTranslation();
   const windowWidth = useWindowDimensions().width;
@@ -64,7 +62,7 @@ export function ShareFrame({
           </View>
           {children}
           <View>
-            <ResultStamp isFinal={isFinal} updatedAt={updatedAt} />
+            <ResultStamp {...stampProps} />
             <Text variant="caption" color="textSecondary" className="text-center">
               {t('sharing.nonAffiliation')}
             </Text>
