@@ -2,8 +2,10 @@ import {
   createKnockout,
   type KnockoutDefinition,
   type KnockoutLeague,
+  type MarketStatus,
   type TeamRound,
 } from '@parciometro/domain';
+import { buildMarketStatus } from './market';
 import { buildTeam, buildTeamRound } from './teams';
 
 /** A pending knockout from round 24, whose team ids equal their seeds. */
@@ -37,4 +39,14 @@ export function buildRoundResults(
       ...overrides,
     }),
   );
+}
+
+/** The open market that follows the final `round`. */
+export function buildMarketAfterRound(round: number): MarketStatus {
+  return buildMarketStatus({
+    round: round + 1,
+    status: 'open',
+    lastFinalRound: round,
+    closesAt: '2026-12-01T18:59:00.000Z',
+  });
 }

@@ -24,9 +24,24 @@ export const backupHeaderSchema = z.object({
   version: z.int().positive(),
 });
 
+/** RFC 3339 with any offset, converted to UTC. */
+const backupTimestampSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => new Date(text).toISOString())
+  .pipe(timestampSchema);
+
+/** One line: each run of control characters and white space becomes a single space. */
+const teamTextSchema = z
+  .string()
+  .max(MAX_TEAM_TEXT_LENGTH)
+  .overwrite((text) => text.replace(/[\p{Cc}\s]+/gu, ' '))
+  .trim();
+
 const backupTeamSchema = teamSchema.extend({
-  name: z.string().max(MAX_TEAM_TEXT_LENGTH),
-  ownerNickname: z.string().max(MAX_TEAM_TEXT_LENGTH),
+  name: teamTextSchema,
+  ownerNickname: teamTextSchema,
   shieldUrl: z
     .string()
     .max(MAX_SHIELD_URL_LENGTH)
@@ -37,12 +52,13 @@ const backupTeamSchema = teamSchema.extend({
 
 /** Without `isConfirmed`, so that the importing phone checks each result against the game. */
 export const backupKnockoutSchema = knockoutLeagueSchema.extend({
+  createdAt: backupTimestampSchema,
   teams: z.array(backupTeamSchema),
   matches: z.array(knockoutMatchSchema.omit({ isConfirmed: true })),
 });
 
 export const backupSchema = backupHeaderSchema.extend({
-  exportedAt: timestampSchema,
+  exportedAt: backupTimestampSchema,
   followedTeams: z.array(backupTeamSchema),
   groups: z.array(groupSchema),
   knockouts: z.array(backupKnockoutSchema),

@@ -64,6 +64,19 @@ test('accepts a byte order mark, indentation and CRLF line ends', () => {
   expect(parseText(text).value.groups).toEqual([GROUP]);
 });
 
+test.each(['2026-08-23T17:22:00-03:00', '2026-08-23 20:22:00Z'])(
+  'converts the time %s to UTC',
+  (exportedAt) => {
+    expect(parseWithFields({ exportedAt }).value.exportedAt).toBe('2026-08-23T20:22:00.000Z');
+  },
+);
+
+test('reduces a team name with control characters to one line', () => {
+  const { value } = parseWithFields({ followedTeams: [buildTeam({ name: 'Chama\to\r\nVAR\0' })] });
+
+  expect(value.followedTeams[0].name).toBe('Chama o VAR');
+});
+
 test('accepts a file of exactly 1 MB', () => {
   expect(parseText(JSON.stringify(buildBackup()).padEnd(1_000_000)).error).toBeUndefined();
 });

@@ -5,10 +5,10 @@ import { generateBracket } from './generateBracket';
 import { getChampionId } from './matchOutcome';
 
 function hasConsistentTeams({ size, seeding, teamIds, teams }: KnockoutLeague): boolean {
-  const idLists = [seeding, teamIds, teams.map(({ teamId }) => teamId)];
   return (
-    new Set(idLists.flat()).size === size &&
-    idLists.every((ids) => ids.length === size && new Set(ids).size === size)
+    [seeding, teamIds, teams].every(({ length }) => length === size) &&
+    new Set(seeding).size === size &&
+    seeding.every((teamId, index) => teamIds.includes(teamId) && teams[index]?.teamId === teamId)
   );
 }
 

@@ -1,4 +1,9 @@
-import { buildKnockout, buildMarketStatus, buildTeam, buildTeamRound } from '@parciometro/builders';
+import {
+  buildKnockout,
+  buildMarketAfterRound,
+  buildTeam,
+  buildTeamRound,
+} from '@parciometro/builders';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { KNOCKOUT_SIZES } from '../model';
@@ -9,19 +14,17 @@ import { listPairedTeamIds, listUnconfirmedMatches, resolveBracket } from './res
 const ROUNDS = [1, 2, 3, 4, 5, 6];
 const LATER_ROUND = 10;
 
-const knockoutArbitrary = fc
-  .constantFrom(...KNOCKOUT_SIZES)
-  .chain((size) =>
-    fc
-      .uniqueArray(fc.integer({ min: 1, max: 9_999 }), { minLength: size, maxLength: size })
-      .map((teamIds) =>
-        buildKnockout({
-          size,
-          startRound: 1,
-          teams: teamIds.map((teamId) => buildTeam({ teamId })),
-        }),
-      ),
-  );
+const knockoutArbitrary = fc.constantFrom(...KNOCKOUT_SIZES).chain((size) =>
+  fc
+    .uniqueArray(fc.integer({ min: 1, max: 9_999 }), { minLength: size, maxLength: size })
+    .map((teamIds) =>
+      buildKnockout({
+        size,
+        startRound: 1,
+        teams: teamIds.map((teamId) => buildTeam({ teamId })),
+      }),
+    ),
+);
 
 // Few distinct values, so that ties on points and on value are frequent.
 const getResultArbitrary = fc.func(
@@ -33,7 +36,7 @@ const getResultArbitrary = fc.func(
 
 /** Resolves as the phone does. The last final round is served uncorrected, with other results. */
 function resolveAfterRound(storedKnockout, lastFinalRound, getResult) {
-  const market = buildMarketStatus({ status: 'open', round: lastFinalRound + 1, lastFinalRound });
+  const market = buildMarketAfterRound(lastFinalRound);
   return ROUNDS.reduce((knockout, round) => {
     const expiresAt = round === lastFinalRound ? market.closesAt : null;
     const matches = listUnconfirmedMatches(knockout, market).filter(

@@ -3,7 +3,6 @@ import { getStageCount } from './schedule';
 
 type BracketDefinition = Pick<KnockoutLeague, 'id' | 'size' | 'startRound' | 'seeding'>;
 
-/** `teams` is in seed order. */
 export type KnockoutDefinition = Omit<KnockoutLeague, 'teamIds' | 'seeding' | 'status' | 'matches'>;
 
 export function getOpponentSeed(seed: number, size: number): number {

@@ -1,5 +1,6 @@
 import {
   buildKnockout,
+  buildMarketAfterRound,
   buildMarketStatus,
   buildRoundResults,
   buildTeamRound,
@@ -13,10 +14,8 @@ const SEMI_FINAL_POINTS = { 1: 60, 4: 50, 2: 40, 3: 70 };
 const SEMI_FINALS = buildRoundResults(24, SEMI_FINAL_POINTS);
 const FINAL = buildRoundResults(25, { 1: 80, 3: 90 });
 
-const buildMarketAfter = (round) =>
-  buildMarketStatus({ round: round + 1, status: 'open', lastFinalRound: round });
 const resolveAfter = (round, teamRounds, knockout = buildKnockout()) =>
-  resolveBracket(knockout, buildMarketAfter(round), teamRounds);
+  resolveBracket(knockout, buildMarketAfterRound(round), teamRounds);
 const listWinnerIds = ({ matches }) => matches.map(({ winnerId }) => winnerId);
 
 describe('status', () => {
@@ -140,14 +139,14 @@ describe('listUnconfirmedMatches', () => {
   test('includes results that were read while the game could correct them', () => {
     const knockout = resolveAfter(24, buildRoundResults(24, SEMI_FINAL_POINTS, CORRECTABLE));
 
-    expect(listRounds(knockout, buildMarketAfter(30))).toEqual([24, 24, 25]);
+    expect(listRounds(knockout, buildMarketAfterRound(30))).toEqual([24, 24, 25]);
   });
 
   test('omits results that can no longer change', () => {
-    expect(listRounds(resolveAfter(24, SEMI_FINALS), buildMarketAfter(30))).toEqual([25]);
+    expect(listRounds(resolveAfter(24, SEMI_FINALS), buildMarketAfterRound(30))).toEqual([25]);
   });
 
   test('is empty for a knockout of an earlier season', () => {
-    expect(listRounds(buildKnockout({ season: 2025 }), buildMarketAfter(30))).toEqual([]);
+    expect(listRounds(buildKnockout({ season: 2025 }), buildMarketAfterRound(30))).toEqual([]);
   });
 });

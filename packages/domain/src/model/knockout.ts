@@ -40,7 +40,7 @@ export const knockoutLeagueSchema = z.object({
   seeding: z.array(idSchema),
   createdAt: timestampSchema,
   status: z.enum(['pending', 'running', 'finished']),
-  /** Stored with `matches`, so that the bracket is whole offline and in later seasons. */
+  /** In seed order. Stored, like `matches`, so that the bracket outlasts the game's data. */
   teams: z.array(teamSchema),
   matches: z.array(knockoutMatchSchema),
 });

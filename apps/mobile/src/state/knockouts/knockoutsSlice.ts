@@ -24,3 +24,10 @@ export const knockoutsSlice = createSlice({
 export const { knockoutDeleted, knockoutSaved } = knockoutsSlice.actions;
 
 export const selectKnockouts = (state: RootState): KnockoutLeague[] => state.knockouts.knockouts;
+
+export function selectKnockout(
+  state: RootState,
+  knockoutId: string | undefined,
+): KnockoutLeague | undefined {
+  return selectKnockouts(state).find(({ id }) => id === knockoutId);
+}

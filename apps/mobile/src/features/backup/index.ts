@@ -1,0 +1,2 @@
+export { BackupSettings } from './components/BackupSettings';
+export { useBackupExport } from './hooks/useBackupExport';

@@ -1,0 +1,36 @@
+import type { KnockoutLeague } from '@parciometro/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SharePreview } from '@/features/sharing';
+import type { ScreenProps } from '@/shared/navigation/screenProps';
+import { selectKnockout, useAppSelector } from '@/state';
+import { useBracket } from '../hooks/useBracket';
+import { useLiveScores } from '../hooks/useLiveScores';
+import { BracketImage } from './bracket/BracketImage';
+import { StageChips } from './bracket/StageChips';
+import { MissingKnockoutScreen } from './MissingKnockoutScreen';
+
+function BracketPreview({ knockout }: { knockout: KnockoutLeague }): ReactElement {
+  const { t } = useTranslation();
+  const bracket = useBracket(knockout);
+  const liveScores = useLiveScores(bracket, knockout.matches);
+  const [stage, setStage] = useState(bracket.currentStage);
+  const nextRound = knockout.startRound + bracket.currentStage;
+  const isBetweenStages = bracket.liveStage === null && !bracket.champion;
+  return (
+    <SharePreview
+      badge={t('common.round', { round: knockout.startRound + stage })}
+      isFinal={bracket.liveStage === null}
+      stamp={isBetweenStages ? t('knockouts.nextStage', { round: nextRound }) : undefined}
+      isLoading={liveScores.isLoading && !liveScores.isStale}
+      toolbar={<StageChips bracket={bracket} selectedStage={stage} onSelect={setStage} />}
+    >
+      <BracketImage bracket={bracket} stage={stage} liveScores={liveScores} />
+    </SharePreview>
+  );
+}
+
+export function BracketShareScreen({ route }: ScreenProps<'BracketShare'>): ReactElement {
+  const knockout = useAppSelector((state) => selectKnockout(state, route.params.knockoutId));
+  return knockout ? <BracketPreview knockout={knockout} /> : <MissingKnockoutScreen />;
+}

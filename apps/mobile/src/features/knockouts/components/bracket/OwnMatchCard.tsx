@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { WinProbabilityBar } from '@/features/compare';
+import { LiveCard, LiveLabel, Pill, PlayedCountBar, TeamShield, Text } from '@/shared/components';
+import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
+import { useFormatters } from '@/shared/i18n';
+import { useCompareLink } from '../../hooks/useCompareLink';
+import { useMatchText } from '../../hooks/useMatchText';
+import { useMatchView, type MatchProps, type MatchSide } from '../../hooks/useMatchView';
+import { Scoreline } from '../Scoreline';
+
+function SideDetails({ side, className }: { side: MatchSide; className: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPoints } = useFormatters();
+  const { name, teamRound, projectedPoints } = side;
+  return (
+    <View className={`flex-1 gap-0.5 ${className}`}>
+      <Text variant="label" weight="bold" numberOfLines={1} className="max-w-full">
+        {name}
+      </Text>
+      {teamRound && teamRound.lineup.length > 0 && (
+        <PlayedCountBar playedCount={teamRound.playedCount} />
+      )}
+      {teamRound?.lineup.length === 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t('common.noLineup')}
+        </Text>
+      )}
+      {projectedPoints !== null && (
+        <Text variant="caption" color="info">
+          {t('common.withBenchPoints', { points: formatPoints(projectedPoints) })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function OwnMatchCard(matchProps: MatchProps): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  const view = useMatchView(matchProps);
+  const openComparison = useCompareLink(matchProps);
+  const { describeMatch } = useMatchText();
+  const { stageName, home, away, isLive, homeWinPercentage, outcome } = view;
+  const title = t(outcome ? 'knockouts.match.ownLast' : 'knockouts.match.own');
+
+  return (
+    <LiveCard
+      isLive={isLive}
+      accessibilityLabel={`${title}. ${describeMatch(view)}`}
+      onPress={openComparison}
+      className="gap-2"
+    >
+      <View className="flex-row items-center justify-between gap-2">
+        {isLive ? (
+          <LiveLabel label={title} />
+        ) : (
+          <Text variant="overline" color="textSecondary" className="shrink">
+            {title}
+          </Text>
+        )}
+        <Pill label={stageName} tone={isLive ? 'accent' : 'neutral'} />
+      </View>
+      <View className="flex-row items-center gap-1">
+        <TeamShield url={home.team?.shieldUrl ?? null} size={38} />
+        <Scoreline
+          view={view}
+          variant={isNarrow ? 'title' : 'score'}
+          className="flex-1 text-center"
+        />
+        <TeamShield url={away.team?.shieldUrl ?? null} size={38} />
+      </View>
+      <View className="flex-row gap-3">
+        <SideDetails side={home} className="items-start" />
+        <SideDetails side={away} className="items-end" />
+      </View>
+      {homeWinPercentage !== null && <WinProbabilityBar percentage={homeWinPercentage} />}
+    </LiveCard>
+  );
+}

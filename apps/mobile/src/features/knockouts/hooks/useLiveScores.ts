@@ -1,0 +1,33 @@
+import {
+  listPairedTeamIds,
+  type KnockoutMatch,
+  type ScoringContext,
+  type TeamRound,
+} from '@parciometro/domain';
+import { selectStaleness, useAppSelector, useTeamRounds } from '@/state';
+import type { Bracket } from '../services/bracket';
+
+export interface LiveScores {
+  teamRoundsByTeamId: ReadonlyMap<number | null, TeamRound | null>;
+  context: ScoringContext;
+  isStale: boolean;
+  isLoading: boolean;
+  hasFailed: boolean;
+}
+
+/** The partial scores of those `matches` whose round is in progress. */
+export function useLiveScores(
+  { liveStage }: Bracket,
+  matches: readonly KnockoutMatch[],
+): LiveScores {
+  const teamIds = listPairedTeamIds(matches.filter(({ stage }) => stage === liveStage));
+  const { results, context } = useTeamRounds(teamIds);
+  const isStale = useAppSelector((state) => selectStaleness(state) !== null);
+  return {
+    teamRoundsByTeamId: new Map(results.map(({ teamId, teamRound }) => [teamId, teamRound])),
+    context,
+    isStale,
+    isLoading: results.some(({ status }) => status === 'loading'),
+    hasFailed: results.some(({ status }) => status === 'failed'),
+  };
+}
