@@ -4,8 +4,6 @@ import type { LineupDraft } from '../model';
 import {
   changeFormation,
   isSameLineup,
-  listReserveSlots,
-  listStarterSlots,
   normalizeDraft,
   pickPlayer,
   removePlayer,
@@ -14,21 +12,6 @@ import {
 import { computeBalance } from './lineupContext';
 
 const defaultContext = buildLineupContext();
-
-describe('slots', () => {
-  test('lists the starters of a position before its empty slots', () => {
-    const slots = listStarterSlots(buildLineupDraft({ lineup: [11, 1, 9] }), defaultContext);
-
-    const forwardSlots = slots.filter(({ position }) => position === 'FWD');
-    expect(forwardSlots.map(({ playerId }) => playerId)).toEqual([11, 9, null]);
-  });
-
-  test('lists each reserve in the bench slot of his position', () => {
-    const slots = listReserveSlots(buildLineupDraft({ reserves: [25, 21] }), defaultContext);
-
-    expect(slots.map(({ playerId }) => playerId)).toEqual([21, null, null, null, 25]);
-  });
-});
 
 describe('pickPlayer', () => {
   const draft = buildLineupDraft({ lineup: [9, 10], reserves: [25], luxuryReserveId: 25 });

@@ -4,9 +4,10 @@ import { expect, test, vi } from 'vitest';
 import { fromHundredths, sumDecimals } from '../decimal';
 import { FORMATIONS, POSITIONS, type LineupDraft } from '../model';
 import { findPlayers } from '../scoring';
-import { changeFormation, createEmptyDraft, listStarterSlots } from './editDraft';
+import { changeFormation, createEmptyDraft } from './editDraft';
 import { fillEmptySlots } from './fillEmptySlots';
 import { computeBalance, type LineupContext } from './lineupContext';
+import { listStarterSlots } from './lineupSlots';
 
 /** Its ten starters cost 50. */
 const draftWithoutKeeperAndCoach = buildLineupDraft({ lineup: [2, 3, 4, 5, 6, 7, 8, 9, 10, 11] });

@@ -1,6 +1,6 @@
 import { POSITIONS, type LineupDraft, type Player } from '../model';
-import { listStarterSlots } from './editDraft';
 import { computeBalance, type LineupContext } from './lineupContext';
+import { listStarterSlots } from './lineupSlots';
 import {
   extendFrontier,
   INITIAL_FRONTIER,

@@ -1,7 +1,8 @@
 import type { Availability, Club, LineupDraft, MarketPlayer } from '../model';
 import { normalizeText } from '../text';
-import { removePlayer, type LineupSlot } from './editDraft';
+import { removePlayer } from './editDraft';
 import { computeBalance, computeMaxReservePrice, type LineupContext } from './lineupContext';
+import type { LineupSlot } from './lineupSlots';
 
 export const PLAYER_SORT_ORDERS = ['highestAverage', 'lowestPrice', 'highestPrice'] as const;
 export type PlayerSortOrder = (typeof PLAYER_SORT_ORDERS)[number];

@@ -1,6 +1,15 @@
-import { idSchema, lineupDraftSchema, roundSchema, seasonSchema } from '@parciometro/domain';
+import {
+  idSchema,
+  isSameLineup,
+  lineupDraftSchema,
+  roundSchema,
+  seasonSchema,
+  type LineupDraft,
+} from '@parciometro/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
+import { selectMarket } from '../live/liveSlice';
+import { selectAccount } from '../session/accountSlice';
 import { signedOut } from '../session/sessionActions';
 import type { RootState } from '../store';
 
@@ -10,7 +19,7 @@ const storedDraftSchema = z.object({
   round: roundSchema,
   draft: lineupDraftSchema,
 });
-export type StoredDraft = z.infer<typeof storedDraftSchema>;
+type StoredDraft = z.infer<typeof storedDraftSchema>;
 
 export const lineupDraftStateSchema = z.object({ storedDraft: storedDraftSchema.nullable() });
 
@@ -24,13 +33,27 @@ export const lineupDraftSlice = createSlice({
       state.storedDraft = action.payload;
     },
     draftDiscarded: () => initialState,
+    savedLineupReceived(state, { payload: savedLineup }: PayloadAction<LineupDraft>) {
+      if (state.storedDraft && isSameLineup(state.storedDraft.draft, savedLineup)) {
+        state.storedDraft = null;
+      }
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(signedOut, () => initialState);
   },
 });
 
-export const { draftDiscarded, draftStored } = lineupDraftSlice.actions;
+export const { draftDiscarded, draftStored, savedLineupReceived } = lineupDraftSlice.actions;
 
-export const selectStoredDraft = (state: RootState): StoredDraft | null =>
-  state.lineupDraft.storedDraft;
+/** Null for a draft of another account, season or round. */
+export function selectUnsavedDraft(state: RootState): LineupDraft | null {
+  const { storedDraft } = state.lineupDraft;
+  const market = selectMarket(state);
+  if (storedDraft === null || market === null) return null;
+  const isCurrent =
+    storedDraft.teamId === selectAccount(state)?.gameTeamId &&
+    storedDraft.season === market.season &&
+    storedDraft.round === market.round;
+  return isCurrent ? storedDraft.draft : null;
+}
