@@ -1,0 +1,81 @@
+import type { Team } from '@parciometro/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SignInPrompt, useSavedLineup } from '@/features/lineup';
+import { TeamActions } from '@/features/teams';
+import { getChangeColor, MetricTile, Screen, Skeleton } from '@/shared/components';
+import { useFormatters } from '@/shared/i18n';
+import { selectAccount, useAppSelector, useMarket, useQueryState, useTeamRound } from '@/state';
+import { useGetTeamHistoryQuery } from '../api/historyApi';
+import { EditorButton } from './EditorButton';
+import { HistorySection } from './HistorySection';
+import { LineupSummary } from './LineupSummary';
+import { MyTeamCard } from './MyTeamCard';
+
+function AccountTeamScreen({ team }: { team: Team }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatSignedMoney } = useFormatters();
+  const { market, isLoading, error, staleness, refresh } = useMarket();
+  const { result, context, retry } = useTeamRound(team.teamId);
+  const { savedLineup, refetch: refetchLineup } = useSavedLineup();
+  const historyQuery = useGetTeamHistoryQuery(team.teamId);
+  const historyState = useQueryState(historyQuery);
+  const { teamRound } = result;
+  const value = teamRound?.value ?? savedLineup?.budget ?? null;
+  const valueChange = teamRound?.valueChange ?? null;
+  return (
+    <Screen
+      variant="tab"
+      title={t('common.tabs.myTeam')}
+      actions={result.status === 'ready' && <TeamActions teamId={team.teamId} />}
+      footer={market && <EditorButton isMarketOpen={market.status === 'open'} />}
+      isLoading={isLoading}
+      skeleton={
+        <>
+          <Skeleton className="h-28 rounded-liveCard" />
+          <Skeleton className="h-16 rounded-card" />
+          <Skeleton className="h-60 rounded-card" />
+        </>
+      }
+      error={error}
+      staleness={staleness}
+      onRefresh={() => Promise.all([refresh(), refetchLineup(), historyQuery.refetch()])}
+    >
+      {market && (
+        <MyTeamCard
+          team={teamRound?.team ?? team}
+          market={market}
+          teamRound={teamRound}
+          isStale={staleness !== null}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <MetricTile label={t('myTeam.value')} value={formatMoney(value)} />
+        <MetricTile
+          label={t('myTeam.valueChange')}
+          value={formatSignedMoney(valueChange)}
+          color={getChangeColor(valueChange)}
+        />
+        <MetricTile label={t('myTeam.balance')} value={formatMoney(savedLineup?.balance ?? null)} />
+      </View>
+      <HistorySection
+        history={historyQuery.currentData}
+        error={historyState.error}
+        onRetry={historyQuery.refetch}
+      />
+      <LineupSummary result={result} context={context} onRetry={retry} />
+    </Screen>
+  );
+}
+
+export function MyTeamScreen(): ReactElement {
+  const { t } = useTranslation();
+  const account = useAppSelector(selectAccount);
+  if (account) return <AccountTeamScreen key={account.gameTeamId} team={account.team} />;
+  return (
+    <Screen variant="tab" title={t('common.tabs.myTeam')}>
+      <SignInPrompt />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  buildLineupPlayers,
+  buildMarketStatus,
+  buildMatch,
+  buildSession,
+} from '@parciometro/builders';
+import { screen } from '@testing-library/react-native';
+import { createFakeServer } from '../../fake-server/createFakeServer';
+import type { FakeData } from '../../fake-server/fakeData';
+import { serveLineup, serveTeamHistory, type FakeLineup } from '../../fake-server/routes/lineup';
+import { advanceTime } from './device';
+import { openTab, renderApp, type RenderedApp } from './renderApp';
+
+/** Round 24, whose deadline is one hour after the start of the fake clock. */
+export const OPEN_MARKET = buildMarketStatus({
+  status: 'open',
+  closesAt: '2026-08-23T21:22:00.000Z',
+});
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+/** Presses the buttons in order, waiting for the requests that each one starts. */
+export async function pressButtons({ user }: RenderedApp, ...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await user.press(getButton(name));
+    await advanceTime(0);
+  }
+}
+
+export async function openLineupEditor(app: RenderedApp) {
+  await openTab('My team');
+  await pressButtons(app, /^(Pick|View) lineup$/);
+}
+
+/** By default the market is open, and the saved lineup of twelve players costs 60 of a budget of 100. */
+export async function renderLineupEditor({
+  savedDraft,
+  budget,
+  ...data
+}: Partial<FakeLineup & FakeData> = {}) {
+  const server = createFakeServer({
+    market: OPEN_MARKET,
+    players: buildLineupPlayers(),
+    matches: [buildMatch({ status: 'scheduled', homeScore: null, awayScore: null })],
+    ...data,
+  });
+  const fakeLineup = serveLineup(server, { savedDraft, budget });
+  serveTeamHistory(server, []);
+  const app = await renderApp({ server, session: buildSession() });
+  await openLineupEditor(app);
+  return { ...app, fakeLineup };
+}
