@@ -5,6 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
+export const ALL_INTERFACES = '0.0.0.0';
 
 export interface ListenOptions {
   /** 0 selects an ephemeral port. */

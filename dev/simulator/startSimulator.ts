@@ -5,6 +5,7 @@ import { createGameControls, type GameControls } from './gameControls';
 import { createGame, type GameOptions } from './model/game';
 import { STEP_SECONDS } from './model/match';
 import { TokenStore, type OidcTokens } from './model/tokenStore';
+import { buildTeamSummary } from './responses/teams';
 import { createTraffic, type TrafficControls } from './traffic';
 
 export interface SimulatorOptions extends ListenOptions, GameOptions {
@@ -21,6 +22,8 @@ export interface Simulator extends HttpService, GameControls, TrafficControls {
     'GAME_API_URL' | 'GAME_LOGIN_URL' | 'GAME_WEB_LOGIN_URL' | 'GAME_TOKEN_URL' | 'NEWS_FEED_URLS',
     string
   >;
+  /** Returns the team as a search result of the game, in any market state. */
+  getTeamSummary: (teamId: number) => object;
   issueTokens: (teamId: number) => OidcTokens;
   expireAccessTokens: () => void;
   /** Invalidates access tokens and refresh tokens. */
@@ -50,6 +53,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
       GAME_TOKEN_URL: `${url}/token`,
       NEWS_FEED_URLS: `${url}/news/rss.xml,${url}/news/atom.xml`,
     },
+    getTeamSummary: (teamId) => buildTeamSummary(context, teamId),
     issueTokens: (teamId) => tokens.issueOidcTokens(teamId),
     expireAccessTokens: () => tokens.expireAccessTokens(),
     revokeTokens: () => tokens.revokeTokens(),

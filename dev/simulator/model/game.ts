@@ -10,6 +10,8 @@ const DEFAULT_SEED = 292;
 export interface GameOptions {
   seed?: number;
   teamCount?: number;
+  /** The number of scouts that change between the last live scores and the official result. */
+  revisedScoutCount?: number;
   /** Ignored when `startState` is `seasonOver`, which occurs only in the last round. */
   startRound?: number;
   startState?: MarketState;
@@ -64,6 +66,7 @@ export function createGame(options: GameOptions = {}): Game {
   const {
     seed = DEFAULT_SEED,
     teamCount = 2500,
+    revisedScoutCount = 8,
     startRound: roundNumber = 24,
     startState = 'closed',
   } = options;
@@ -73,6 +76,7 @@ export function createGame(options: GameOptions = {}): Game {
   const game: Game = {
     seed,
     teamCount,
+    revisedScoutCount,
     players: generatePlayers(seed),
     season: FIRST_SEASON,
     state: 'open',

@@ -11,7 +11,6 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const OPEN_MARKET_HOURS = 52;
 const CONCURRENT_MATCH_COUNT = 2;
-const REVISED_SCOUT_COUNT = 8;
 const REVISION_CANDIDATES_PER_POSITION = 5;
 
 /** Each match at the instant the market closes: minutes since its kick-off, and minutes played. */
@@ -149,7 +148,7 @@ export function consolidateRound(game: Game, round: Round): void {
       round.popularPlayers[positionId].slice(0, REVISION_CANDIDATES_PER_POSITION),
     )
     .filter((player) => round.scouts.has(player));
-  for (const player of sortDescending(candidates, random).slice(0, REVISED_SCOUT_COUNT)) {
+  for (const player of sortDescending(candidates, random).slice(0, game.revisedScoutCount)) {
     addScout(round.scouts.get(player), pickItem(random, ['DS', 'FS', 'FC'] as const));
   }
   round.result = computeRoundResult(round, game.players);

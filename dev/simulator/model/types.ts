@@ -85,6 +85,7 @@ export interface TeamResult {
 export interface Game {
   seed: number;
   teamCount: number;
+  revisedScoutCount: number;
   players: Player[];
   season: number;
   state: MarketState;
