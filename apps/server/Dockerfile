@@ -11,7 +11,7 @@ FROM manifests AS dependencies
 RUN npm ci --workspace @parciometro/server --omit dev --ignore-scripts
 
 FROM manifests AS build
-RUN npm ci --workspace @parciometro/server
+RUN npm ci --workspace @parciometro/server --ignore-scripts
 COPY tsconfig.json ./
 COPY packages packages
 COPY apps/server/src apps/server/src

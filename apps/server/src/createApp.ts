@@ -23,28 +23,29 @@ interface AppDependencies extends AppRouters {
   logger: Logger;
 }
 
-function addOpenApiRoute(app: Router): void {
-  app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
+function mountRouters(parent: Router, routers: Router[]): Router {
+  for (const router of routers) parent.route('/', router);
+  return parent;
+}
+
+function buildOpenApiDocument(routers: Router[]): object {
+  const router = mountRouters(createRouter(), routers);
+  router.openAPIRegistry.registerComponent('securitySchemes', 'session', {
     type: 'http',
     scheme: 'bearer',
   });
-  const getDocument = once((): object =>
-    app.getOpenAPI31Document({
-      openapi: '3.1.0',
-      info: { title: 'Parciômetro API', version: '1.0.0' },
-    }),
-  );
-  app.get('/openapi.json', (context) => context.json(getDocument()));
+  return router.getOpenAPI31Document({
+    openapi: '3.1.0',
+    info: { title: 'Parciômetro API', version: '1.0.0' },
+  });
 }
 
-export function createApp({ config, logger, rawRouters, routers }: AppDependencies): Router {
+function createMiddlewareApp({ config, logger, rawRouters, routers }: AppDependencies): Router {
   const app = createRouter();
   app.onError(createErrorHandler(logger));
   app.notFound(({ req }) => {
     throw new ApiError('not_found', `No route for ${req.method} ${req.path}`);
   });
-
-  for (const router of rawRouters) app.route('/', router);
   app.use(
     logRequests(logger),
     compress(),
@@ -52,7 +53,16 @@ export function createApp({ config, logger, rawRouters, routers }: AppDependenci
     setClientAddress(config.trustedProxyCount),
     limitBodySize(),
   );
-  for (const router of routers) app.route('/', router);
-  addOpenApiRoute(app);
-  return app;
+  const getDocument = once(() => buildOpenApiDocument([...rawRouters, ...routers]));
+  app.get('/openapi.json', (context) => context.json(getDocument()));
+  return mountRouters(app, routers);
+}
+
+/** Raw routes have an app of their own: Hono responds synchronously only if no middleware matches. */
+export function createApp(dependencies: AppDependencies): Router {
+  const middlewareApp = createMiddlewareApp(dependencies);
+  const app = createRouter();
+  app.onError(createErrorHandler(dependencies.logger));
+  app.notFound(({ req, env }) => middlewareApp.fetch(req.raw, env));
+  return mountRouters(app, dependencies.rawRouters);
 }

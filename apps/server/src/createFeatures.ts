@@ -7,6 +7,7 @@ import { createLineupRouter } from './features/lineup/routes';
 import { createMarketRouter } from './features/market/routes';
 import { createNewsImportJob } from './features/news/importNews';
 import { createNewsRouter } from './features/news/routes';
+import { createNotifications } from './features/notifications/createNotifications';
 import { createPlayersRouter } from './features/players/routes';
 import { createRoundPruningJob } from './features/retention/pruneRounds';
 import { createPoller } from './features/scores/poller/poller';
@@ -24,11 +25,17 @@ export function createFeatures(services: Services): Features {
   const { config, database, liveRound, logger, playerMarket, scoreStream } = services;
   const connectionOptions = { databaseUrl: config.databaseUrl, logger };
   const auth = createAuth(services);
+  const notifications = createNotifications(services);
   const leaderJobs = [
-    createPoller({ ...services, onEvents: () => Promise.resolve() }),
+    createPoller({
+      ...services,
+      database: services.scoresDatabase,
+      onEvents: notifications.onEvents,
+    }),
     createNewsImportJob(services),
     createRoundPruningJob(services),
     auth.pruneJob,
+    ...notifications.leaderJobs,
   ];
   return {
     rawRouters: [
@@ -44,9 +51,11 @@ export function createFeatures(services: Services): Features {
       auth.router,
       createLeaguesRouter(services, auth.requireSession),
       createLineupRouter(services, auth.requireSession),
+      notifications.router,
     ],
     jobs: [
       ...createSynchronizationJobs(liveRound, connectionOptions),
+      ...notifications.jobs,
       createLeaderElection(connectionOptions, leaderJobs),
     ],
   };

@@ -13,6 +13,8 @@ import type { Logger } from './shared/logger';
 import { createRateLimiter } from './shared/rateLimiter';
 
 const ADDRESS_LIMIT_WINDOW_SECONDS = 5 * 60;
+/** One connection stores polls, and one reads them. */
+const SCORES_POOL_SIZE = 2;
 
 /** What the features of one replica share. */
 export interface Services {
@@ -20,6 +22,8 @@ export interface Services {
   logger: Logger;
   metrics: Registry;
   database: Database;
+  /** A second pool, so that live scores never wait behind a burst of team queries. */
+  scoresDatabase: Database;
   transport: GameTransport;
   game: GameClient;
   accountClient: AccountClient;
@@ -33,6 +37,7 @@ export interface Services {
 export function createServices(config: Config, logger: Logger): Services {
   const metrics = new Registry();
   const database = createDatabase(config.databaseUrl, config.databasePoolSize, logger);
+  const scoresDatabase = createDatabase(config.databaseUrl, SCORES_POOL_SIZE, logger);
   const addressLimiter = createRateLimiter(database, {
     name: 'uncached game requests per address',
     limit: config.gameRequestsPerAddress,
@@ -40,13 +45,14 @@ export function createServices(config: Config, logger: Logger): Services {
   });
   const transport = createGameTransport({ config, metrics, addressLimiter });
   const game = createGameClient(transport);
-  const liveRound = createLiveRound({ database, logger, metrics });
+  const liveRound = createLiveRound({ database: scoresDatabase, logger, metrics });
   const loadRecords = createRecordLoader({ database, game, logger });
   return {
     config,
     logger,
     metrics,
     database,
+    scoresDatabase,
     transport,
     game,
     liveRound,

@@ -42,7 +42,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
 
   const stop = once(async () => {
     await Promise.all([stopJobs(), drainRequests()]);
-    await services.database.end();
+    await Promise.all([services.database.end(), services.scoresDatabase.end()]);
     logger.info('server stopped');
   });
 

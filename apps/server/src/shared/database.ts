@@ -5,7 +5,7 @@ import type { Logger } from './logger';
 export const DATABASE_CONNECTION_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 30_000;
 /** Releases the row locks of a replica that is suspended or unreachable in mid-transaction. */
-const IDLE_TRANSACTION_TIMEOUT_MS = 12_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export type Database = Pool;
 export type Queryable = Pick<ClientBase, 'query'>;

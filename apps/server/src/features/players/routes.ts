@@ -3,7 +3,7 @@ import { documentPrecompressedRoute, sendPrecompressed } from '../../shared/http
 import { createRouter, type Router } from '../../shared/http/router';
 import type { PlayerMarket } from './service';
 
-/** These routes bring their own headers and must be mounted before any middleware. */
+/** These routes set all their own headers, and must be mounted without middleware. */
 export function createPlayersRouter(playerMarket: PlayerMarket): Router {
   const router = createRouter();
 

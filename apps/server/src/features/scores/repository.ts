@@ -3,6 +3,9 @@ import type { Queryable } from '../../shared/database';
 
 export const POLL_CHANNEL = 'poll_stored';
 
+/** How long a leader that is suspended in mid-transaction can block its successor. */
+const LOCK_IDLE_TIMEOUT_MS = 4_000;
+
 type RoundKey = Pick<LiveSnapshot, 'season' | 'round'>;
 
 export interface StoredSnapshot {
@@ -24,6 +27,7 @@ export interface PollState {
 const EVENT_COLUMN = `event || jsonb_build_object('eventId', event_id) AS event`;
 
 export async function lockPollState(client: Queryable): Promise<LockedPollState> {
+  await client.query(`SET LOCAL idle_in_transaction_session_timeout = ${LOCK_IDLE_TIMEOUT_MS}`);
   // pg returns a bigint as a string; a version fits a double exactly.
   const { rows } = await client.query<LockedPollState>(
     `SELECT market, coalesce(snapshot_version, 0)::float8 AS "snapshotVersion"

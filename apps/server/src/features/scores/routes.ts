@@ -54,7 +54,7 @@ const eventsRoute = createRoute({
   responses: describeJsonResponses(eventsResponseSchema),
 });
 
-/** These routes bring their own headers and must be mounted before any middleware. */
+/** These routes set all their own headers, and must be mounted without middleware. */
 export function createScoresRouter(liveRound: LiveRound, scoreStream: ScoreStream): Router {
   const router = createRouter();
 
@@ -72,6 +72,10 @@ export function createScoresRouter(liveRound: LiveRound, scoreStream: ScoreStrea
   router.get(streamRoute.path, (context) => {
     liveRound.requireState();
     if (context.req.method === 'HEAD') return context.body(null, 200, STREAM_HEADERS);
+    // A response queued behind another has no socket, and would never emit `close`.
+    if (!context.env.outgoing.socket) {
+      throw new ApiError('invalid_request', 'The stream does not support HTTP pipelining');
+    }
     if (scoreStream.countClients() >= MAX_STREAM_COUNT) {
       throw new ApiError('rate_limited', `Exceeded the limit of ${MAX_STREAM_COUNT} open streams`);
     }

@@ -49,6 +49,10 @@ test('gives a team without a lineup no total, not 0', () => {
   expect(mapRecord(true, { atletas: [], pontos: 0 }).teamRound.finalPoints).toBeNull();
 });
 
+test('rejects a final lineup that has no total', () => {
+  expect(() => mapRecord(true, { pontos: null })).toThrow('pontos: expected the total');
+});
+
 test('drops a luxury reserve who is not on the bench', () => {
   expect(mapRecord(false, { reserva_luxo_id: 99 }).teamRound.luxuryReserveId).toBeNull();
 });

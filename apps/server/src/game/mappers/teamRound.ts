@@ -52,6 +52,11 @@ const teamResponseSchema = z.object({
   variacao_patrimonio: optionalDecimalField,
 });
 
+const finalResponseSchema = teamResponseSchema.refine(
+  ({ atletas, pontos }) => atletas.length === 0 || pontos !== null,
+  { path: ['pontos'], error: 'expected the total of a final lineup' },
+);
+
 function mapOfficialScore(entry: LineupEntry, round: number): LivePlayerScore {
   return {
     playerId: entry.atleta_id,
@@ -63,7 +68,8 @@ function mapOfficialScore(entry: LineupEntry, round: number): LivePlayerScore {
 }
 
 export function mapTeamRecord(body: unknown, key: TeamRoundKey): TeamRecord {
-  const response = parseGameBody(teamResponseSchema, body, `team ${key.teamId}`);
+  const schema = key.isFinal ? finalResponseSchema : teamResponseSchema;
+  const response = parseGameBody(schema, body, `team ${key.teamId}`);
   const entries = [...response.atletas, ...response.reservas];
   const lineup = response.atletas.map((entry) => entry.atleta_id);
   const reserves = response.reservas.map((entry) => entry.atleta_id);
