@@ -1,6 +1,8 @@
+import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 import type { Services } from '@/platform/services';
+import { createBannerPushGateway } from '../stand-ins/bannerPushGateway';
 import { browserFileTransfer } from '../stand-ins/fileTransfer';
 import { browserImageSharing } from '../stand-ins/imageSharing';
 import { IframeWebSignInView } from '../stand-ins/IframeWebSignInView';
@@ -16,6 +18,7 @@ const services: Services = {
   apiBaseUrl,
   fetch: (url, init) => fetch(url, init),
   tokenStore: browserTokenStore,
+  pushGateway: createBannerPushGateway(),
   imageSharing: browserImageSharing,
   fileTransfer: browserFileTransfer,
   inAppBrowser: newTabBrowser,

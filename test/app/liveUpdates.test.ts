@@ -226,6 +226,19 @@ describe('stream', () => {
     expect(server.stream.countConnections()).toBe(0);
   });
 
+  test("reports the end of the game's maintenance while polling is paused", async () => {
+    const server = createFakeServer({
+      isStreamEnabled: true,
+      market: buildMarketStatus({ status: 'maintenance' }),
+    });
+    const { store } = await renderApp({ server });
+
+    server.update({ market: OPEN_MARKET });
+    await advanceTime(0);
+
+    expect(selectMarket(store.getState()).status).toBe('open');
+  });
+
   test('closes when the market reopens', async () => {
     const { server } = await renderWithStream();
 

@@ -1,5 +1,6 @@
 import type { Services } from '@/platform/services';
 import type { TokenStore } from '@/platform/tokenStore';
+import { createFakePushGateway } from '../../../dev/stand-ins/pushGateway';
 import type { FakeServer } from '../../fake-server/createFakeServer';
 import { isDeviceOnline } from './device';
 
@@ -20,7 +21,7 @@ export function createFakeServices(server: FakeServer): Services {
         ? server.fetch(url, init)
         : Promise.reject(new TypeError('device is offline')),
     tokenStore: createMemoryTokenStore(),
-    pushGateway: {},
+    pushGateway: createFakePushGateway(),
     imageSharing: {
       captureView: jest.fn(async () => 'file:///cache/card.png'),
       shareImage: jest.fn(async () => {}),

@@ -1,4 +1,4 @@
-import { POSITIONS, type Match, type Player, type TeamRound } from '../model';
+import { POSITIONS, type LivePlayerScore, type Match, type Player, type TeamRound } from '../model';
 import { computeStarterPoints } from './livePoints';
 import { findPlayers, isPlayerMatchOver, type ScoringContext } from './scoringContext';
 import { projectSubstitutions, type Substitution } from './substitutions';
@@ -28,20 +28,24 @@ export interface LineupBreakdown {
   substitutions: Substitution[];
 }
 
+/** False for a player who has neither played nor been booked on the bench. */
+export function hasPoints(score: LivePlayerScore | undefined): score is LivePlayerScore {
+  return score !== undefined && (score.hasPlayed || score.points !== 0);
+}
+
 function buildLineupEntry(
   player: Player,
   teamRound: TeamRound,
   context: ScoringContext,
 ): LineupEntry {
   const score = context.scoresByPlayerId.get(player.playerId);
-  const hasPoints = score !== undefined && (score.hasPlayed || score.points !== 0);
   return {
     player,
     isCaptain: player.playerId === teamRound.captainId,
     isLuxuryReserve: player.playerId === teamRound.luxuryReserveId,
     hasPlayed: score?.hasPlayed ?? false,
-    points: hasPoints ? score.points : null,
-    countedPoints: hasPoints
+    points: hasPoints(score) ? score.points : null,
+    countedPoints: hasPoints(score)
       ? computeStarterPoints(player.playerId, teamRound.captainId, context)
       : null,
     scouts: score?.scouts ?? {},

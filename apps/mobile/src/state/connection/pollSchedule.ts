@@ -30,5 +30,8 @@ export function selectNextPollAt(state: RootState): number | null {
 export function selectShouldStream(state: RootState): boolean {
   const { isOnline, isInForeground, lastAttemptAtMs, error } = state.connection;
   const isActive = isOnline && isInForeground && lastAttemptAtMs !== null;
-  return isActive && error?.code !== 'maintenance' && selectMarket(state)?.status === 'closed';
+  const status = selectMarket(state)?.status;
+  // It stays open in the game's maintenance, and reports the final results while polling is paused.
+  if (status === 'maintenance') return isActive;
+  return isActive && status === 'closed' && error?.code !== 'maintenance';
 }
