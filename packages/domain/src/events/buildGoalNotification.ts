@@ -4,9 +4,6 @@ import { formatPoints } from '../text';
 import { formatNameList } from './formatNameList';
 import { GOAL_MESSAGES } from './goalMessages';
 
-/** An alert older than this is no longer sent or displayed. */
-export const GOAL_ALERT_TTL_MS = 10 * 60_000;
-
 /** The Android notification channel of goal alerts. */
 export const GOAL_CHANNEL_ID = 'goals';
 

@@ -1,5 +1,7 @@
-import { buildGoalCollapseId, GOAL_ALERT_TTL_MS, type GoalEvent } from '@parciometro/domain';
+import { buildGoalCollapseId, type GoalEvent } from '@parciometro/domain';
 import type { Queryable } from '../../../shared/database';
+
+const ALERT_TTL_MS = 10 * 60_000;
 
 export interface PushJob {
   /** pg returns a bigint as a string. */
@@ -20,7 +22,7 @@ export async function insertGoalJob(client: Queryable, event: GoalEvent): Promis
     `INSERT INTO push_jobs (event_id, collapse_id, event, expires_at)
      SELECT $1, $2, $3, $4::timestamptz + $5::interval
      FROM poll_state WHERE polled_at > $4::timestamptz - $5::interval`,
-    [event.eventId, buildGoalCollapseId(event), event, event.at, `${GOAL_ALERT_TTL_MS} ms`],
+    [event.eventId, buildGoalCollapseId(event), event, event.at, `${ALERT_TTL_MS} ms`],
   );
 }
 
