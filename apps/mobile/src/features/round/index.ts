@@ -1,0 +1,2 @@
+export { PlayerDetailScreen } from './components/PlayerDetailScreen';
+export { RoundScreen } from './components/RoundScreen';
