@@ -1,0 +1,19 @@
+import { onTestFinished, vi } from 'vitest';
+import { startTestServer } from './startTestServer';
+
+/** Starts a server that stops when the current test ends. */
+export async function startServerForTest(options?: Parameters<typeof startTestServer>[0]) {
+  const server = await startTestServer(options);
+  onTestFinished(async () => {
+    await server.stop();
+    vi.useRealTimers();
+  });
+  return server;
+}
+
+/** Moves `Date` forward for the server and the simulator of `startServerForTest`. Timers stay real. */
+export function advanceClock(minuteCount: number) {
+  const now = Date.now() + minuteCount * 60_000;
+  vi.useRealTimers();
+  vi.useFakeTimers({ toFake: ['Date'], shouldAdvanceTime: true, now });
+}
