@@ -7,7 +7,7 @@ import {
   LOGO_TILE_SIZE,
 } from '../apps/mobile/src/shared/components/ui/logoGeometry';
 import palettes from '../apps/mobile/src/shared/styles/palettes.json' with { type: 'json' };
-import { launchChromium } from '../test/support/browser/launchChromium';
+import { launchBrowser } from '../test/support/browser/launchBrowser';
 
 const { accent, onAccent } = palettes.dark;
 // Android uses only the alpha channel of these icons, and tints them itself.
@@ -39,7 +39,7 @@ const ICONS = [
   },
 ];
 
-const browser = await launchChromium();
+const browser = await launchBrowser();
 const page = await browser.newPage();
 for (const { name, sizePx, margin, content } of ICONS) {
   const extent = LOGO_TILE_SIZE + 2 * margin;

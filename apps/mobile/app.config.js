@@ -8,5 +8,7 @@ module.exports = ({ config }) => {
       `EXPO_PUBLIC_API_URL must be an https URL in a ${buildProfile} build, received ${apiUrl}`,
     );
   }
-  return config;
+  // Without the operator's Firebase file, Android gets goal alerts only while the app is open.
+  const googleServicesFile = process.env.GOOGLE_SERVICES_JSON;
+  return { ...config, android: { ...config.android, googleServicesFile } };
 };

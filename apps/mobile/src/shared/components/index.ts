@@ -34,6 +34,7 @@ export { SectionHeading } from './layout/SectionHeading';
 export { SheetPanel } from './layout/SheetPanel';
 export { createTabIcon, TabBar } from './layout/TabBar';
 export { useRefreshControl } from './layout/useRefreshControl';
+export { AccessibleGroup } from './ui/AccessibleGroup';
 export { Button } from './ui/Button';
 export { Card, LiveCard } from './ui/Card';
 export { Checkbox } from './ui/Checkbox';

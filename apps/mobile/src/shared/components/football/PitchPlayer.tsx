@@ -7,9 +7,14 @@ import { CONSTRAINED_FONT_SCALE } from '../../styles/typography';
 import { AccessibleGroup } from '../ui/AccessibleGroup';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { abbreviateName } from './abbreviateName';
 import { type PlayerIdentity, useClubAbbreviation } from './ClubsContext';
 import { ClubShirt } from './ClubShirt';
 import { CaptainMark, LuxuryReserveMark } from './marks';
+
+/** How many characters fit under a shirt on the pitch, and on the bench or beside the coach's tag. */
+const NAME_LENGTH = 11;
+const SHORT_NAME_LENGTH = 9;
 
 const SLOT_TEXT_PROPS = {
   variant: 'tag',
@@ -44,6 +49,7 @@ export function PitchPlayer({
 }: PitchPlayerProps): ReactElement {
   const { t } = useTranslation();
   const clubAbbreviation = useClubAbbreviation(player.clubId);
+  const isCoach = player.position === 'COACH';
   const { color, backgroundClassName } = PITCH_TONES[tone ?? (isCaptain ? 'accent' : 'neutral')];
   return (
     <AccessibleGroup {...groupProps} className="items-center gap-px px-px">
@@ -56,9 +62,9 @@ export function PitchPlayer({
       </View>
       <View className="max-w-full flex-row gap-1">
         <Text {...SLOT_TEXT_PROPS} className="shrink">
-          {player.nickname}
+          {abbreviateName(player.nickname, isCompact || isCoach ? SHORT_NAME_LENGTH : NAME_LENGTH)}
         </Text>
-        {player.position === 'COACH' && (
+        {isCoach && (
           <Text {...SLOT_TEXT_PROPS} color="textSecondary" className="shrink-0">
             {t('common.positionAbbreviations.COACH')}
           </Text>
