@@ -121,7 +121,7 @@ describe('Share', () => {
     await setOnline(false);
     await advanceTime(3 * 60_000);
 
-    expect(screen.getByText('Partial score of today, 17:22')).toBeOnTheScreen();
+    expect(screen.getByText('Partial score of Aug 23, 17:22')).toBeOnTheScreen();
   });
 
   test.each([

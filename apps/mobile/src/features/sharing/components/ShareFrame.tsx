@@ -1,8 +1,8 @@
+import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { FontScalingContext, Logo, Pill, Text, Wordmark } from '@/shared/components';
-import { useFormatters } from '@/shared/i18n';
 import { ThemeScope } from '@/shared/styles';
 import { selectLastUpdatedAt, useAppSelector } from '@/state';
 
@@ -23,10 +23,11 @@ export interface ShareFrameProps {
 
 function ResultStamp({ isFinal, updatedAt, stamp }: Omit<ShareFrameProps, 'badge'>): ReactElement {
   const { t } = useTranslation();
-  const { formatInlineDayAndTime } = useFormatters();
   const lastUpdatedAt = useAppSelector((state) => updatedAt ?? selectLastUpdatedAt(state));
+  // A date, not "today": the image is read on later days too.
   const partialStamp =
-    lastUpdatedAt && t('sharing.partialStamp', { time: formatInlineDayAndTime(lastUpdatedAt) });
+    lastUpdatedAt &&
+    t('sharing.partialStamp', { time: format(lastUpdatedAt, t('sharing.stampPattern')) });
   return (
     <Text variant="caption" weight="bold" className="text-center">
       {stamp ?? (isFinal ? t('common.finalPoints') : partialStamp)}

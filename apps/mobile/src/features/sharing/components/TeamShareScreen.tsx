@@ -16,9 +16,7 @@ function TeamSummary({ teamRound }: { teamRound: TeamRound }): ReactElement {
     <View accessible className="flex-row items-center gap-2.5">
       <TeamShield url={team.shieldUrl} size={44} />
       <View className="flex-1">
-        <Text variant="heading" numberOfLines={3}>
-          {team.name}
-        </Text>
+        <Text variant="rowTitle">{team.name}</Text>
         <Text variant="caption" color="textSecondary">
           {[team.ownerNickname, formation].filter(Boolean).join(' · ')}
         </Text>
