@@ -1,3 +1,4 @@
 export { GroupChips } from './components/GroupChips';
 export { GroupEditorSheet } from './components/GroupEditorSheet';
 export { OwnTeamSheet } from './components/OwnTeamSheet';
+export { useTeamsByName } from './hooks/useTeamsByName';

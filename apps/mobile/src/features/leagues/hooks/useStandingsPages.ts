@@ -15,7 +15,12 @@ import { useGetStandingsInfiniteQuery, type StandingsRequest } from '../api/stan
 import { isLargeLeague } from '../services/mergeStandingsPages';
 import type { StandingsScope } from '../services/standingsSelection';
 
+const PENDING_REFETCH_DELAY_MS = 1_000;
+const ALL_PAGES = { refetchCachedPages: true };
+
 export interface NextPage {
+  /** No request is running, and the last one did not fail. */
+  isIdle: boolean;
   error: ApiError | null;
   load: () => void;
 }
@@ -48,19 +53,24 @@ export function useStandingsPages(league: League, scope: StandingsScope): Standi
   const dataState = useQueryState(isFetchNextPageError ? { ...query, error: undefined } : query);
 
   const pages = query.currentData?.pages;
-  const needsNextPage = !isLargeLeague(league) && hasNextPage && !isFetching && !isError;
+  const isIdle = !isFetching && !isError;
+  // A live table reads nothing from the final team rounds that the server is still loading.
+  const hasPendingTeams = !scope.isLive && pages?.some((page) => page.pendingTeamIds.length > 0);
   useEffect(() => {
-    if (pages && needsNextPage) void fetchNextPage();
-  }, [pages, needsNextPage, fetchNextPage]);
+    if (!hasPendingTeams || !isIdle) return undefined;
+    const timeout = setTimeout(() => void refetch(ALL_PAGES), PENDING_REFETCH_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [hasPendingTeams, isIdle, query.requestId, refetch]);
 
   function retryFailedRequest(): void {
-    if (isError && isSignedIn) void refetch({ refetchCachedPages: true });
+    if (isError && isSignedIn) void refetch(ALL_PAGES);
   }
   useActionListener(liveDataReceived, retryFailedRequest);
   useActionListener(leaguesImported, retryFailedRequest);
 
   const nextPage: NextPage = {
-    error: isFetchNextPageError ? toApiError(query.error) : null,
+    isIdle,
+    error: isError ? toApiError(query.error) : null,
     load: () => void fetchNextPage(),
   };
   return { ...dataState, pages, nextPage: hasNextPage ? nextPage : null, refetch };

@@ -19,6 +19,7 @@ import type { StandingsTable, TableRow } from './standingsTable';
 export interface OwnershipEntry extends OwnershipDifference {
   player: Player;
   isCaptain: boolean;
+  isMatchOver: boolean;
   /** Set while the player has no score and his match has not finished. */
   kickoffAt: string | null;
 }
@@ -58,17 +59,24 @@ function buildEntries(
     const player = context.playersById.get(playerId);
     if (!player) return [];
     const hasScore = hasPlayerPlayed(playerId, context) || getPlayerPoints(playerId, context) !== 0;
-    const pendingMatch =
-      hasScore || isPlayerMatchOver(player, context)
-        ? undefined
-        : context.matchesByClubId.get(player.clubId);
+    const isMatchOver = isPlayerMatchOver(player, context);
+    const kickoffAt = context.matchesByClubId.get(player.clubId)?.kickoffAt ?? null;
     return {
       ...difference,
       player,
       isCaptain: playerId === user.captainId && context.captainFactor !== 1,
-      kickoffAt: pendingMatch?.kickoffAt ?? null,
+      isMatchOver,
+      kickoffAt: hasScore || isMatchOver ? null : kickoffAt,
     };
   });
+}
+
+/** The players who can still score keep their order by weight; the others follow, by impact. */
+function sortEntries(entries: OwnershipEntry[]): OwnershipEntry[] {
+  const finishedEntries = entries
+    .filter(({ isMatchOver }) => isMatchOver)
+    .sort((first, second) => Math.abs(second.netPoints) - Math.abs(first.netPoints));
+  return [...entries.filter(({ isMatchOver }) => !isMatchOver), ...finishedEntries];
 }
 
 /** Compares the user with the rest of a live table. Null without the user's lineup or any rival's. */
@@ -84,7 +92,7 @@ export function analyzeRivals(
   if (!user || rivals.length === 0) return null;
 
   const { differences, ...totals } = computeOwnershipDifferences(user, rivals, context);
-  const entries = buildEntries(differences, user, context);
+  const entries = sortEntries(buildEntries(differences, user, context));
   return {
     ...totals,
     ...computeAdjacentPointDifferences({

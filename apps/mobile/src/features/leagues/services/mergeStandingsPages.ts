@@ -9,7 +9,7 @@ import {
 import type { StandingsScope } from './standingsSelection';
 import type { FinalStandings } from './standingsTable';
 
-/** A large league loads as the user scrolls. Any other is loaded whole. */
+/** The server pages a large league, and serves any other whole. */
 export function isLargeLeague({ teamCount }: Pick<League, 'teamCount'>): boolean {
   return teamCount > MAX_FOLLOWED_TEAM_COUNT;
 }
@@ -48,8 +48,9 @@ export function mergeStandingsPages(
     userStanding: pages[0]?.userRow ?? null,
     teamCount:
       pages.at(-1)?.nextPage === null ? rows.length : (pages[0]?.teamCount ?? league.teamCount),
+    pendingTeamIds: scope.isLive ? [] : pages.flatMap((page) => page.pendingTeamIds),
     hasCaptainBonus: league.hasCaptainBonus,
   };
-  const isRankedByPage = scope.filter === 'round' && !scope.isLive && isLargeLeague(finalStandings);
+  const isRankedByPage = scope.isPastRound && isLargeLeague(finalStandings);
   return isRankedByPage ? rankLoadedRows(finalStandings) : finalStandings;
 }

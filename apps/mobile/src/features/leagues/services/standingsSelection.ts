@@ -18,6 +18,8 @@ export interface StandingsScope {
   /** The last round that the table covers; null before there is one. */
   round: number | null;
   isLive: boolean;
+  /** `round` precedes the last final round, so the game has no table for it. */
+  isPastRound: boolean;
   /** The live round is the first of its period, so the table starts from zero. */
   startsPeriod: boolean;
 }
@@ -32,14 +34,17 @@ export function resolveScope(
     filter,
     round: market?.lastFinalRound ?? null,
     isLive: false,
+    isPastRound: false,
     startsPeriod: false,
   };
   if (market === null) return finalScope;
-  if (round !== null && isFinalRound(market, round)) return { ...finalScope, round };
+  if (round !== null && isFinalRound(market, round)) {
+    return { ...finalScope, round, isPastRound: round !== market.lastFinalRound };
+  }
   // Team values change only when a round becomes final.
   if (filter === 'patrimony' || !isRoundInProgress(market)) return finalScope;
   return {
-    filter,
+    ...finalScope,
     round: market.round,
     isLive: true,
     startsPeriod: isFirstRoundOfPeriod(filter, market),

@@ -30,6 +30,8 @@ export interface FinalStandings extends Pick<StandingsTable, 'teamCount' | 'hasC
   scope: StandingsScope;
   standings: Standing[];
   userStanding: Standing | null;
+  /** The teams whose final round the server is still loading. */
+  pendingTeamIds?: number[];
 }
 
 /** A live position among unloaded teams is unknown, so the row keeps its last official one. */
@@ -39,11 +41,12 @@ function addLivePointsOffPage(standing: Standing, liveRound: LiveRound): Standin
 }
 
 export function buildStandingsTable(
-  { scope, standings, userStanding, ...leagueFields }: FinalStandings,
+  { scope, standings, userStanding, pendingTeamIds, ...leagueFields }: FinalStandings,
   results: readonly TeamResult[],
   ranksWithBench: boolean,
 ): StandingsTable {
   const resultsByTeamId = indexByTeamId(results);
+  const pendingIds = new Set(pendingTeamIds);
   const liveRound: LiveRound = {
     pointsByTeamId: new Map(results.map(({ teamId, rankingPoints }) => [teamId, rankingPoints])),
     startsPeriod: scope.startsPeriod,
@@ -53,7 +56,7 @@ export function buildStandingsTable(
     const result = resultsByTeamId.get(standing.teamId);
     return {
       ...standing,
-      status: result?.status ?? null,
+      status: result?.status ?? (pendingIds.has(standing.teamId) ? 'loading' : null),
       playedCount: result?.teamRound?.playedCount ?? 0,
     };
   }
@@ -90,9 +93,9 @@ export function getRankingCoverage({
   userRow,
   teamCount,
   isLive,
-  filter,
+  isPastRound,
 }: StandingsTable): RankingCoverage | null {
-  const isRankedOnPhone = isLive || filter === 'round';
+  const isRankedOnPhone = isLive || isPastRound;
   if (!isRankedOnPhone || rows.length >= teamCount) return null;
   const hasOfficialUserPosition =
     userRow !== null && userRow.position !== null && !rows.includes(userRow);

@@ -8,18 +8,40 @@ import type { OwnershipEntry, RivalAnalysis } from '../../services/analyzeRivals
 
 type OwnershipRowProps = OwnershipEntry & Pick<RivalAnalysis, 'countedRivalCount'>;
 
-export const OwnershipRow = memo(function OwnershipRow({
-  player,
-  isCaptain,
-  kickoffAt,
-  weightDifference,
-  netPoints,
-  rivalCount,
-  countedRivalCount,
-}: OwnershipRowProps): ReactElement {
+function NetPoints({ kickoffAt, netPoints, isMatchOver }: OwnershipEntry): ReactElement {
   const { t } = useTranslation();
-  const { formatSignedPoints, formatTimeOrWeekday } = useFormatters();
+  const { formatTimeOrWeekday } = useFormatters();
+  if (kickoffAt) {
+    return (
+      <Tag isOutlined tone="warning" icon="time-outline" label={formatTimeOrWeekday(kickoffAt)} />
+    );
+  }
+  return (
+    <>
+      <SignedChange value={netPoints} variant="points" />
+      {!isMatchOver && (
+        <Text variant="tag" color="accentText">
+          {t('leagues.rivals.inPlay')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export const OwnershipRow = memo(function OwnershipRow(props: OwnershipRowProps): ReactElement {
+  const {
+    player,
+    isCaptain,
+    kickoffAt,
+    weightDifference,
+    netPoints,
+    rivalCount,
+    countedRivalCount,
+  } = props;
+  const { t } = useTranslation();
+  const { formatSignedPoints } = useFormatters();
   const navigation = useNavigation();
+  const isInPlay = kickoffAt === null && !props.isMatchOver;
   const ownership =
     rivalCount === 0
       ? t('leagues.rivals.onlyUser')
@@ -31,7 +53,13 @@ export const OwnershipRow = memo(function OwnershipRow({
     <PlayerRow
       player={player}
       isCaptain={isCaptain}
-      accessibilityLabel={[player.nickname, isCaptain && t('common.captain'), ownership, result]
+      accessibilityLabel={[
+        player.nickname,
+        isCaptain && t('common.captain'),
+        ownership,
+        result,
+        isInPlay && t('leagues.rivals.inPlay'),
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('PlayerDetail', { playerId: player.playerId })}
@@ -48,18 +76,7 @@ export const OwnershipRow = memo(function OwnershipRow({
           </Text>
         </View>
       }
-      trailing={
-        kickoffAt ? (
-          <Tag
-            isOutlined
-            tone="warning"
-            icon="time-outline"
-            label={formatTimeOrWeekday(kickoffAt)}
-          />
-        ) : (
-          <SignedChange value={netPoints} variant="points" />
-        )
-      }
+      trailing={<NetPoints {...props} />}
     />
   );
 });

@@ -42,12 +42,12 @@ function RivalsFallback({
   ownTeamAction,
 }: RivalsTabProps): ReactElement {
   const { t } = useTranslation();
-  const { results, retry } = teamRounds;
+  const { results, round, isFinal, retry } = teamRounds;
   const loadedCount = results.filter(({ status }) => status !== 'loading').length;
   const error = results.find(({ status }) => status === 'failed')?.error;
 
   function renderEmptyState(
-    reason: 'noRound' | 'noOwnTeam' | 'noLineup' | 'noRivals',
+    reason: 'noRound' | 'outdated' | 'noOwnTeam' | 'noLineup' | 'noRivals',
     action?: ReactNode,
   ): ReactElement {
     return (
@@ -61,7 +61,8 @@ function RivalsFallback({
     );
   }
 
-  if (!table.isLive) return renderEmptyState('noRound');
+  if (round === null || isFinal) return renderEmptyState('noRound');
+  if (!table.isLive) return renderEmptyState('outdated');
   if (table.userRow === null) return renderEmptyState('noOwnTeam', ownTeamAction);
   if (table.userRow.status === 'noLineup') return renderEmptyState('noLineup');
   if (loadedCount < results.length)

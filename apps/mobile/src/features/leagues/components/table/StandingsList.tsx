@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, CardList, EmptyState, Notice, SkeletonRows } from '@/shared/components';
+import { CardList, EmptyState, Notice, SkeletonRows } from '@/shared/components';
 import { useErrorMessage } from '@/shared/i18n';
 import type { StandingsData } from '../../hooks/standingsData';
 import type { NextPage } from '../../hooks/useStandingsPages';
-import { countRows, getRankingCoverage, type StandingsTable } from '../../services/standingsTable';
-import { CoverageCaption } from './CoverageCaption';
+import type { StandingsTable } from '../../services/standingsTable';
+import { PinnedSummary } from './PinnedSummary';
 import { hasScoringTags, ScoringTags } from './ScoringTags';
 import { StandingsHeader } from './StandingsHeader';
 import { StandingsRow } from './StandingsRow';
-
-/** In a table of up to this size, the user's row is never far off screen. */
-const MAX_UNPINNED_TEAM_COUNT = 20;
 
 function NextPageStatus({ error, load }: NextPage): ReactElement {
   const { t } = useTranslation();
@@ -28,20 +24,6 @@ function NextPageStatus({ error, load }: NextPage): ReactElement {
   );
 }
 
-/** Stays below the list: the user's row, and what a ranking of part of the league covers. */
-function PinnedSummary({ table }: { table: StandingsTable }): ReactElement {
-  return (
-    <View className="gap-1.5 px-4 pt-2">
-      {table.userRow && (
-        <Card>
-          <StandingsRow row={table.userRow} table={table} />
-        </Card>
-      )}
-      <CoverageCaption coverage={getRankingCoverage(table)} />
-    </View>
-  );
-}
-
 interface StandingsListProps {
   table: StandingsTable;
   data: StandingsData;
@@ -53,19 +35,6 @@ export function StandingsList({
 }: StandingsListProps): ReactElement {
   const { t } = useTranslation();
   const hasStandings = table.round !== null;
-  const failedCount = countRows(table, 'failed');
-  const header = (hasScoringTags(table) || failedCount > 0) && (
-    <>
-      <ScoringTags table={table} />
-      {failedCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('leagues.failedTeams', { count: failedCount })}
-          action={{ label: t('common.actions.retry'), onPress: teamRounds.retry }}
-        />
-      )}
-    </>
-  );
   return (
     <>
       <CardList
@@ -73,7 +42,7 @@ export function StandingsList({
         data={hasStandings ? table.rows : []}
         getKey={({ teamId }) => String(teamId)}
         renderRow={(row) => <StandingsRow row={row} table={table} />}
-        header={header}
+        header={hasScoringTags(table) && <ScoringTags table={table} />}
         cardHeader={<StandingsHeader filter={table.filter} isLive={table.isLive} />}
         footer={hasStandings && nextPage && <NextPageStatus {...nextPage} />}
         empty={
@@ -84,9 +53,9 @@ export function StandingsList({
           />
         }
         onRefresh={refresh}
-        onEndReached={hasStandings && !nextPage?.error ? nextPage?.load : undefined}
+        onEndReached={hasStandings && nextPage?.isIdle ? nextPage.load : undefined}
       />
-      {hasStandings && table.teamCount > MAX_UNPINNED_TEAM_COUNT && <PinnedSummary table={table} />}
+      {hasStandings && <PinnedSummary table={table} onRetry={teamRounds.retry} />}
     </>
   );
 }
