@@ -11,13 +11,11 @@ import type { TabParams } from './routeParams';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+/** `freezeOnBlur` stays off: with two frozen tabs, React 19.2 can retry them in an endless loop. */
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen
         name="Partials"
         component={PartialsScreen}
