@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   buildKnockout,
   buildMarketAfterRound,
@@ -84,6 +85,26 @@ describe('export', () => {
       followedTeams: [],
       knockouts: [{ name: 'Taça do Zé' }],
     });
+  });
+
+  test('refuses to export a file that would be too large to import', async () => {
+    const longFields = {
+      name: 'é'.repeat(120),
+      shieldUrl: `https://example.com/${'s'.repeat(380)}`,
+    };
+    const teams = Array.from({ length: 64 }, (_, index) =>
+      buildTeam({ teamId: index + 1, ...longFields }),
+    );
+    const actions = Array.from({ length: 20 }, () =>
+      knockoutSaved(buildKnockout({ id: randomUUID(), size: 64, startRound: 30, teams })),
+    );
+    const { user, services } = await renderApp({ actions });
+    await openTab('Settings');
+
+    await user.press(screen.getByLabelText(/^Export backup/));
+
+    expect(await screen.findByText(/^The backup would exceed 1 MB/)).toBeOnTheScreen();
+    expect(services.fileTransfer.shareJsonFile).not.toHaveBeenCalled();
   });
 
   test('reports a failure of the share sheet', async () => {

@@ -214,6 +214,17 @@ describe('actions', () => {
     expect(services.imageSharing.shareImage).toHaveBeenCalledWith('file:///cache/card.png');
   });
 
+  test('shares the first stage of 64 teams one half at a time', async () => {
+    const { user } = await renderBracket({ knockout: buildKnockout({ size: 64, startRound: 25 }) });
+
+    await user.press(screen.getByLabelText('Share'));
+    await user.press(screen.getByLabelText('Lower half'));
+
+    const matchCards = screen.getAllByLabelText(/^Last 64: /);
+    expect(matchCards).toHaveLength(16);
+    expect(matchCards[0]).toHaveAccessibleName('Last 64: Team 2, versus Team 63');
+  });
+
   test('deletes the knockout only after confirmation', async () => {
     const { user, store } = await renderBracket({});
     await user.press(screen.getByLabelText('More options'));

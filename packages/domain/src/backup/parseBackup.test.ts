@@ -5,7 +5,7 @@ import {
   buildRoundResults,
   buildTeam,
 } from '@parciometro/builders';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { resolveBracket } from '../knockout';
 import { createBackup } from './backupFormat';

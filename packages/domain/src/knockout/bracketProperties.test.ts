@@ -4,7 +4,7 @@ import {
   buildTeam,
   buildTeamRound,
 } from '@parciometro/builders';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { KNOCKOUT_SIZES } from '../model';
 import { isBracketConsistent } from './bracketConsistency';

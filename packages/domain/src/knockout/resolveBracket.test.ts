@@ -35,6 +35,10 @@ describe('status', () => {
     expect([knockout.status, getChampionId(knockout)]).toEqual(['finished', 3]);
   });
 
+  test('becomes running when the season of a pending knockout has ended', () => {
+    expect(resolveAfter(1, [], buildKnockout({ season: 2025 })).status).toBe('running');
+  });
+
   test('does not return to pending under an older market status', () => {
     expect(resolveAfter(20, [], resolveAfter(24, [])).status).toBe('running');
   });
@@ -57,6 +61,15 @@ describe('results', () => {
     ];
 
     expect(resolveAfter(25, teamRounds).matches[0].winnerId).toBe(4);
+  });
+
+  test('gives a full tie to the smaller seed, also when it is the away side', () => {
+    const teamRounds = [
+      ...buildRoundResults(24, { 1: 10, 4: 50, 2: 50, 3: 50 }),
+      ...buildRoundResults(25, { 4: 50, 2: 50 }),
+    ];
+
+    expect(listWinnerIds(resolveAfter(25, teamRounds))).toEqual([4, 2, 2]);
   });
 
   test('scores 0 for a team without a lineup, which beats a negative total', () => {
@@ -113,6 +126,15 @@ describe('corrections', () => {
 
     expect(corrected.matches[2]).toMatchObject({ homeTeamId: 4, homeResult: null, winnerId: null });
     expect(corrected.status).toBe('running');
+  });
+
+  test('leaves a match unconfirmed while one side can be corrected', () => {
+    const teamRounds = [
+      ...buildRoundResults(24, { 1: 60 }),
+      ...buildRoundResults(24, { 4: 50 }, CORRECTABLE),
+    ];
+
+    expect(resolveAfter(24, teamRounds).matches[0].isConfirmed).toBe(false);
   });
 
   test('waits for both sides of a correction', () => {

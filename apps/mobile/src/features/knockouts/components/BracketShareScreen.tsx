@@ -2,12 +2,14 @@ import type { KnockoutLeague } from '@parciometro/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SharePreview } from '@/features/sharing';
+import { ViewTabs } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/screenProps';
 import { selectKnockout, useAppSelector } from '@/state';
 import { useBracket } from '../hooks/useBracket';
 import { useLiveScores } from '../hooks/useLiveScores';
 import { BracketImage } from './bracket/BracketImage';
 import { StageChips } from './bracket/StageChips';
+import { BRACKET_HALVES, isStageSplit, type BracketHalf } from './bracket/StageGrid';
 import { MissingKnockoutScreen } from './MissingKnockoutScreen';
 
 function BracketPreview({ knockout }: { knockout: KnockoutLeague }): ReactElement {
@@ -15,17 +17,32 @@ function BracketPreview({ knockout }: { knockout: KnockoutLeague }): ReactElemen
   const bracket = useBracket(knockout);
   const liveScores = useLiveScores(bracket, knockout.matches);
   const [stage, setStage] = useState(bracket.currentStage);
+  const [half, setHalf] = useState<BracketHalf>('upperHalf');
   const nextRound = knockout.startRound + bracket.currentStage;
   const isBetweenStages = bracket.liveStage === null && !bracket.champion;
+
+  const halfOptions = BRACKET_HALVES.map((value) => ({
+    value,
+    label: t(`knockouts.bracket.${value}`),
+  }));
+  const toolbar = (
+    <>
+      <StageChips bracket={bracket} selectedStage={stage} onSelect={setStage} />
+      {isStageSplit(bracket, stage) && (
+        <ViewTabs options={halfOptions} value={half} onChange={setHalf} />
+      )}
+    </>
+  );
+
   return (
     <SharePreview
       badge={t('common.round', { round: knockout.startRound + stage })}
       isFinal={bracket.liveStage === null}
       stamp={isBetweenStages ? t('knockouts.nextStage', { round: nextRound }) : undefined}
       isLoading={liveScores.isLoading && !liveScores.isStale}
-      toolbar={<StageChips bracket={bracket} selectedStage={stage} onSelect={setStage} />}
+      toolbar={toolbar}
     >
-      <BracketImage bracket={bracket} stage={stage} liveScores={liveScores} />
+      <BracketImage bracket={bracket} stage={stage} half={half} liveScores={liveScores} />
     </SharePreview>
   );
 }

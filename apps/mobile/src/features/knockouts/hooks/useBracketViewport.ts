@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
 import { MAX_FONT_SCALE } from '@/shared/styles';
+import type { Bracket } from '../services/bracket';
 import {
   CONNECTOR_WIDTH_DP,
   getFirstVisibleStage,
@@ -25,7 +26,7 @@ export interface BracketViewport {
 }
 
 /** Follows `currentStage` until the user selects a stage. */
-export function useBracketViewport(currentStage: number): BracketViewport {
+export function useBracketViewport({ currentStage, liveStage }: Bracket): BracketViewport {
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowLayout();
   const [chosenStage, selectStage] = useState<number | null>(null);
@@ -35,9 +36,10 @@ export function useBracketViewport(currentStage: number): BracketViewport {
   const reservedWidth = 2 * GUTTER_DP + (isNarrow ? NEXT_COLUMN_PREVIEW_DP : CONNECTOR_WIDTH_DP);
   const layout = {
     cardWidth: Math.floor((width - reservedWidth) / columnCount),
-    rowHeight: Math.ceil(ROW_HEIGHT_DP * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)),
+    rowHeight: ROW_HEIGHT_DP * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
     cardGap: CARD_GAP_DP,
     firstStage: getFirstVisibleStage(selectedStage, columnCount),
+    detailedStage: liveStage,
   };
   return { layout, width, columnCount, selectedStage, selectStage };
 }

@@ -1,8 +1,8 @@
 import type { KnockoutLeague } from '@parciometro/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Icon, Text, useRefreshControl } from '@/shared/components';
+import { useRefreshControl } from '@/shared/components';
+import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
 import { useBracket } from '../../hooks/useBracket';
 import { useBracketViewport } from '../../hooks/useBracketViewport';
 import { useLiveScores } from '../../hooks/useLiveScores';
@@ -11,26 +11,12 @@ import { findOwnMatch } from '../../services/bracket';
 import { BracketColumns } from './BracketColumns';
 import { BracketNotice } from './BracketNotice';
 import { ChampionCard } from './ChampionCard';
+import { LiveLegend } from './LiveLegend';
 import { OwnMatchCard } from './OwnMatchCard';
 import { StageChips } from './StageChips';
 import { TieBreakNotes } from './TieBreakNotes';
 
 const STAGE_CHIPS_INDEX = 1;
-
-function LiveLegend(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View aria-hidden className="flex-row flex-wrap items-center justify-center gap-x-4">
-      <Text variant="caption" color="textTertiary">{`% ${t('compare.winProbability')}`}</Text>
-      <View className="flex-row items-center gap-1">
-        <Icon name="swap-vertical" size={12} color="info" />
-        <Text variant="caption" color="info">
-          {t('common.withBench')}
-        </Text>
-      </View>
-    </View>
-  );
-}
 
 interface BracketContentProps {
   knockout: KnockoutLeague;
@@ -40,7 +26,8 @@ interface BracketContentProps {
 export function BracketContent({ knockout, onRefresh }: BracketContentProps): ReactElement {
   const bracket = useBracket(knockout);
   const liveScores = useLiveScores(bracket, knockout.matches);
-  const viewport = useBracketViewport(bracket.currentStage);
+  const viewport = useBracketViewport(bracket);
+  const isNarrow = useIsNarrowLayout();
   const { firstStage } = viewport.layout;
   const { scrollViewRef, handleScroll, handleHeaderLayout, handleContentSizeChange } =
     useStageScrollAnchor(firstStage);
@@ -54,7 +41,8 @@ export function BracketContent({ knockout, onRefresh }: BracketContentProps): Re
     <ScrollView
       ref={scrollViewRef}
       refreshControl={refreshControl}
-      stickyHeaderIndices={[STAGE_CHIPS_INDEX]}
+      // In a narrow layout the chips wrap to so many rows that they would cover the bracket.
+      stickyHeaderIndices={isNarrow ? [] : [STAGE_CHIPS_INDEX]}
       onScroll={handleScroll}
       onContentSizeChange={handleContentSizeChange}
     >
@@ -77,7 +65,9 @@ export function BracketContent({ knockout, onRefresh }: BracketContentProps): Re
       </View>
       <BracketColumns bracket={bracket} liveScores={liveScores} viewport={viewport} />
       <View className="gap-3 px-4 pb-4 pt-2">
-        {visibleMatches.some(({ stage }) => stage === bracket.liveStage) && <LiveLegend />}
+        {visibleMatches.some(({ stage }) => stage === bracket.liveStage) && (
+          <LiveLegend hasProbability />
+        )}
         <TieBreakNotes bracket={bracket} matches={visibleMatches} />
       </View>
     </ScrollView>

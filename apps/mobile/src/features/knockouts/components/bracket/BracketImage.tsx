@@ -6,54 +6,41 @@ import {
   CONNECTOR_WIDTH_DP,
   getFirstVisibleStage,
   WIDE_COLUMN_COUNT,
-  type BracketLayout,
 } from '../../services/bracketLayout';
 import { ChampionCard } from './ChampionCard';
-import { MatchCard } from './MatchCard';
+import { LiveLegend } from './LiveLegend';
 import { StageColumn } from './StageColumn';
-import { StageHeading, type StageProps } from './StageHeading';
+import { StageGrid, type BracketHalf } from './StageGrid';
+import type { StageProps } from './StageHeading';
 import { TieBreakNotes } from './TieBreakNotes';
 
-const ROW_HEIGHT_DP = 32;
+const ROW_HEIGHT_DP = 34;
 const CARD_GAP_DP = 8;
 
 /** With more matches in its first column, a tree is too tall to be read in a chat. */
 const MAX_TREE_MATCH_COUNT = 8;
 
-function StageGrid({
-  layout,
-  ...stageProps
-}: StageProps & { layout: BracketLayout }): ReactElement {
-  const { bracket, stage, liveScores } = stageProps;
-  return (
-    <View className="gap-2">
-      <StageHeading {...stageProps} />
-      <View className="flex-row flex-wrap justify-between" style={{ rowGap: layout.cardGap }}>
-        {bracket.matchesByStage[stage]?.map((match) => (
-          <MatchCard
-            key={match.slot}
-            bracket={bracket}
-            match={match}
-            liveScores={liveScores}
-            layout={layout}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
-
 /** `stage` connected to an adjacent stage or, when it has many matches, alone in two columns. */
-export function BracketImage(stageProps: StageProps): ReactElement {
+export function BracketImage({
+  half,
+  ...stageProps
+}: StageProps & { half: BracketHalf }): ReactElement {
   const { bracket, stage } = stageProps;
   const { knockout, matchesByStage, champion } = bracket;
   const summary = useKnockoutSummary(knockout);
   const [width, setWidth] = useState(0);
 
   const firstStage = getFirstVisibleStage(stage, WIDE_COLUMN_COUNT);
-  const cardWidth = Math.max(width - CONNECTOR_WIDTH_DP, 0) / WIDE_COLUMN_COUNT;
-  const layout = { cardWidth, rowHeight: ROW_HEIGHT_DP, cardGap: CARD_GAP_DP, firstStage };
   const isTree = (matchesByStage[firstStage]?.length ?? 0) <= MAX_TREE_MATCH_COUNT;
+  const columnGap = isTree ? CONNECTOR_WIDTH_DP : CARD_GAP_DP;
+  const cardWidth = Math.max(width - columnGap, 0) / WIDE_COLUMN_COUNT;
+  const layout = {
+    cardWidth,
+    rowHeight: ROW_HEIGHT_DP,
+    cardGap: CARD_GAP_DP,
+    firstStage,
+    detailedStage: null,
+  };
   const visibleStages = isTree ? [firstStage, firstStage + 1] : [stage];
 
   return (
@@ -70,15 +57,25 @@ export function BracketImage(stageProps: StageProps): ReactElement {
         </Text>
       </View>
       {champion && <ChampionCard champion={champion} season={knockout.season} />}
-      {isTree ? (
-        <View className="flex-row justify-between">
-          {visibleStages.map((visibleStage) => (
-            <StageColumn key={visibleStage} {...stageProps} stage={visibleStage} layout={layout} />
-          ))}
-        </View>
-      ) : (
-        <StageGrid {...stageProps} layout={layout} />
-      )}
+      <View className="-mx-3 gap-2 bg-background p-3">
+        {isTree ? (
+          <View className="flex-row justify-between">
+            {visibleStages.map((visibleStage) => (
+              <StageColumn
+                key={visibleStage}
+                {...stageProps}
+                stage={visibleStage}
+                layout={layout}
+              />
+            ))}
+          </View>
+        ) : (
+          <StageGrid {...stageProps} half={half} layout={layout} />
+        )}
+        {visibleStages.some((visibleStage) => visibleStage === bracket.liveStage) && (
+          <LiveLegend hasProbability={false} />
+        )}
+      </View>
       <TieBreakNotes
         bracket={bracket}
         matches={knockout.matches.filter((match) => visibleStages.includes(match.stage))}

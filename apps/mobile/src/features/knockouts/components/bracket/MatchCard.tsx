@@ -4,7 +4,7 @@ import { AccessibleGroup } from '@/shared/components';
 import { useCompareLink } from '../../hooks/useCompareLink';
 import { useMatchText } from '../../hooks/useMatchText';
 import { useMatchView, type MatchProps, type MatchSide } from '../../hooks/useMatchView';
-import type { BracketLayout } from '../../services/bracketLayout';
+import { getRowHeight, type BracketLayout } from '../../services/bracketLayout';
 import { MatchSideRow } from './MatchSideRow';
 
 export function MatchCard({
@@ -15,6 +15,7 @@ export function MatchCard({
   const openComparison = useCompareLink(matchProps);
   const { describeMatch } = useMatchText();
   const { home, away, leader, isLive, homeWinPercentage } = view;
+  const { stage } = matchProps.match;
 
   function renderSide(side: MatchSide, winPercentage: number | null): ReactElement {
     return (
@@ -23,12 +24,12 @@ export function MatchCard({
         shieldUrl={side.team?.shieldUrl ?? null}
         points={side.points}
         projectedPoints={side.projectedPoints}
-        winPercentage={winPercentage}
+        winPercentage={stage === layout.detailedStage ? winPercentage : null}
         isOwn={side.isOwn}
         isLeader={side === leader}
         isSecondary={!side.team || (leader !== null && side !== leader)}
         isLive={isLive}
-        height={layout.rowHeight}
+        height={getRowHeight(layout, stage)}
       />
     );
   }

@@ -39,12 +39,7 @@ export const MatchSideRow = memo(function MatchSideRow(props: MatchSideRowProps)
     >
       <TeamShield url={shieldUrl} size={18} />
       <View className="flex-1">
-        <Text
-          variant="caption"
-          color={color}
-          weight={weight}
-          numberOfLines={winPercentage === null ? 2 : 1}
-        >
+        <Text variant="caption" color={color} weight={weight} numberOfLines={2}>
           {name}
         </Text>
         {winPercentage !== null && (

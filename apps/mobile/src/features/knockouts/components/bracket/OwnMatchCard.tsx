@@ -43,6 +43,8 @@ export function OwnMatchCard(matchProps: MatchProps): ReactElement {
   const openComparison = useCompareLink(matchProps);
   const { describeMatch } = useMatchText();
   const { stageName, home, away, isLive, homeWinPercentage, outcome } = view;
+  const { round } = matchProps.match;
+  const isUpcoming = !outcome && round > matchProps.bracket.lastScoredRound;
   const title = t(outcome ? 'knockouts.match.ownLast' : 'knockouts.match.own');
 
   return (
@@ -64,11 +66,17 @@ export function OwnMatchCard(matchProps: MatchProps): ReactElement {
       </View>
       <View className="flex-row items-center gap-1">
         <TeamShield url={home.team?.shieldUrl ?? null} size={38} />
-        <Scoreline
-          view={view}
-          variant={isNarrow ? 'title' : 'score'}
-          className="flex-1 text-center"
-        />
+        {isUpcoming ? (
+          <Text isFitted variant="title" className="flex-1 text-center">
+            {t('common.round', { round })}
+          </Text>
+        ) : (
+          <Scoreline
+            view={view}
+            variant={isNarrow ? 'title' : 'score'}
+            className="flex-1 text-center"
+          />
+        )}
         <TeamShield url={away.team?.shieldUrl ?? null} size={38} />
       </View>
       <View className="flex-row gap-3">

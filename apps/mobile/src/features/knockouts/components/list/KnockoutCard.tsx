@@ -8,7 +8,7 @@ import { AccessibleGroup, Icon, IconTile, LiveLabel, Text } from '@/shared/compo
 import { useBracket } from '../../hooks/useBracket';
 import { useLiveScores } from '../../hooks/useLiveScores';
 import { useMatchText } from '../../hooks/useMatchText';
-import { useMatchView } from '../../hooks/useMatchView';
+import { useMatchView, type MatchView } from '../../hooks/useMatchView';
 import { findOwnMatch, getStageNameKey, type Bracket } from '../../services/bracket';
 import { ChampionSummary, MatchSummary } from './cardSummaries';
 
@@ -29,21 +29,15 @@ function describeProgress(bracket: Bracket, t: TFunction): string {
   );
 }
 
-export function KnockoutCard({ knockout }: { knockout: KnockoutLeague }): ReactElement {
+function SummaryCard({ bracket, view }: { bracket: Bracket; view?: MatchView }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { describeMatch } = useMatchText();
-  const bracket = useBracket(knockout);
-  const match = getFeaturedMatch(bracket);
-  const liveScores = useLiveScores(bracket, [match]);
-  const view = useMatchView({ bracket, match, liveScores });
-
-  const { champion } = bracket;
-  const isRunning = knockout.status === 'running';
+  const { knockout, champion } = bracket;
   const caption = `${describeProgress(bracket, t)} · ${t('common.teamCount', { count: knockout.size })}`;
   const sentences = [
     `${knockout.name}, ${caption}`,
-    isRunning && describeMatch(view),
+    view && describeMatch(view),
     champion && t('knockouts.championLabel', { name: champion.name }),
   ];
 
@@ -51,7 +45,7 @@ export function KnockoutCard({ knockout }: { knockout: KnockoutLeague }): ReactE
     <AccessibleGroup
       accessibilityLabel={sentences.filter(Boolean).join('. ')}
       onPress={() => navigation.navigate('Bracket', { knockoutId: knockout.id })}
-      className={`overflow-hidden rounded-card border bg-surface ${view.isLive ? 'border-accentBorder' : 'border-divider'}`}
+      className={`overflow-hidden rounded-card border bg-surface ${view?.isLive ? 'border-accentBorder' : 'border-divider'}`}
     >
       <View className="flex-row items-center gap-3 p-3">
         <IconTile
@@ -68,11 +62,28 @@ export function KnockoutCard({ knockout }: { knockout: KnockoutLeague }): ReactE
             {caption}
           </Text>
         </View>
-        {view.isLive && <LiveLabel />}
+        {view?.isLive && <LiveLabel />}
         <Icon name="chevron-forward" size={18} color="textTertiary" />
       </View>
-      {isRunning && <MatchSummary view={view} />}
+      {view && <MatchSummary view={view} />}
       {champion && <ChampionSummary champion={champion} season={knockout.season} />}
     </AccessibleGroup>
+  );
+}
+
+/** A component of its own, so that only running knockouts render again on a score change. */
+function RunningCard({ bracket }: { bracket: Bracket }): ReactElement {
+  const match = getFeaturedMatch(bracket);
+  const liveScores = useLiveScores(bracket, [match]);
+  const view = useMatchView({ bracket, match, liveScores });
+  return <SummaryCard bracket={bracket} view={view} />;
+}
+
+export function KnockoutCard({ knockout }: { knockout: KnockoutLeague }): ReactElement {
+  const bracket = useBracket(knockout);
+  return knockout.status === 'running' ? (
+    <RunningCard bracket={bracket} />
+  ) : (
+    <SummaryCard bracket={bracket} />
   );
 }
