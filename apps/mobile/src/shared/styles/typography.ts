@@ -22,6 +22,6 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** Font scale limit of text that is already large, or whose box cannot grow (pitch, tab bar). */
+/** Font scale limit of text that is already large, or whose box cannot grow (pitch, bars). */
 export const CONSTRAINED_FONT_SCALE = 1.3;
 export const MAX_FONT_SCALE = 2;

@@ -1,3 +1,4 @@
+import type { Team } from '@parciometro/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +18,7 @@ interface PartialsRowProps extends PartialsRowData {
   pointsKind: PointsKind;
   isOwnTeam: boolean;
   onOpen: (teamId: number) => void;
-  onRemove: (teamId: number) => void;
+  onRemove: (team: Team) => void;
   onRetry: () => void;
 }
 
@@ -49,7 +50,7 @@ export const PartialsRow = memo(function PartialsRow({
       accessibilityLabel={accessibilityLabel}
       isHighlighted={isOwnTeam}
       onPress={row.status === 'failed' ? onRetry : () => onOpen(teamId)}
-      onRemove={() => onRemove(teamId)}
+      onRemove={() => onRemove(team)}
     >
       <Text
         variant="label"
@@ -62,7 +63,7 @@ export const PartialsRow = memo(function PartialsRow({
       <TeamShield url={team.shieldUrl} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="rowTitle" numberOfLines={isNarrow ? 2 : 1} className="flex-1">
+          <Text variant="rowTitle" numberOfLines={isNarrow ? 2 : 1} className="min-w-0 flex-1">
             {team.name}
           </Text>
           {!isNarrow && annotation}

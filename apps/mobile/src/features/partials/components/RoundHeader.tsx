@@ -97,7 +97,7 @@ function RoundInProgressHeader(props: RoundHeaderProps): ReactElement {
       {...props}
       isLive={isLive}
       spokenDetails={isLive ? [inPlayText, progressText] : [progressText]}
-      caption={<NextUpdateCountdown matches={matches} />}
+      caption={<NextUpdateCountdown matches={props.isStale ? [] : matches} />}
       pill={
         isLive ? <Pill tone="accent" label={inPlayText} trailingIcon="chevron-forward" /> : null
       }

@@ -21,10 +21,11 @@ export function TeamDetailScreen({ route }: ScreenProps<'TeamDetail'>): ReactEle
   const { status, teamRound } = result;
   const followedTeam = useAppSelector(selectFollowedTeams).find((team) => team.teamId === teamId);
   const team = teamRound?.team ?? followedTeam;
+  const formation = status === 'ready' ? teamRound?.formation : null;
   return (
     <Screen
       title={team?.name ?? t('teams.detail.title')}
-      subtitle={team && [team.ownerNickname, teamRound?.formation].filter(Boolean).join(' · ')}
+      subtitle={team && [team.ownerNickname, formation].filter(Boolean).join(' · ')}
       actions={status === 'ready' && <TeamActions {...route.params} />}
       footer={team && !followedTeam && <FollowButton team={team} />}
       isLoading={status === 'loading'}
@@ -60,7 +61,7 @@ export function TeamDetailScreen({ route }: ScreenProps<'TeamDetail'>): ReactEle
         </>
       )}
       {teamRound && <TeamMetrics teamRound={teamRound} />}
-      {followedTeam && <FollowedTeamOptions teamId={teamId} />}
+      {team && followedTeam && <FollowedTeamOptions team={team} />}
     </Screen>
   );
 }

@@ -24,11 +24,11 @@ export function FollowButton({ team }: { team: Team }): ReactElement {
   );
 }
 
-export function FollowedTeamOptions({ teamId }: { teamId: number }): ReactElement {
+export function FollowedTeamOptions({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isGuest = useAppSelector(selectAccount) === null;
-  const isOwnTeam = useAppSelector(selectOwnTeamId) === teamId;
+  const isOwnTeam = useAppSelector(selectOwnTeamId) === team.teamId;
   const unfollowTeam = useUnfollowTeam();
   return (
     <>
@@ -39,7 +39,7 @@ export function FollowedTeamOptions({ teamId }: { teamId: number }): ReactElemen
             title={t('teams.detail.ownTeam')}
             caption={t('teams.detail.ownTeamCaption')}
             isOn={isOwnTeam}
-            onChange={(isOn) => dispatch(guestTeamMarked(isOn ? teamId : null))}
+            onChange={(isOn) => dispatch(guestTeamMarked(isOn ? team.teamId : null))}
           />
         </RowGroup>
       )}
@@ -47,7 +47,7 @@ export function FollowedTeamOptions({ teamId }: { teamId: number }): ReactElemen
         variant="destructive"
         icon="trash-outline"
         label={t('teams.following.remove')}
-        onPress={() => unfollowTeam(teamId)}
+        onPress={() => unfollowTeam(team)}
       />
     </>
   );

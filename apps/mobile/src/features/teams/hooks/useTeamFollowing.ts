@@ -47,19 +47,19 @@ export function useFollowTeam(): TeamFollowing {
 }
 
 /** Returns a stable function that unfollows a team and offers to undo it. */
-export function useUnfollowTeam(): (teamId: number) => void {
+export function useUnfollowTeam(): (team: Team) => void {
   const { t } = useTranslation();
   const store = useAppStore();
   const showToast = useToast();
   return useCallback(
-    (teamId) => {
+    ({ teamId, name }) => {
       const team = selectFollowedTeams(store.getState()).find(
         (followed) => followed.teamId === teamId,
       );
       if (!team) return;
       store.dispatch(teamsUnfollowed([teamId]));
       showToast({
-        message: t('teams.following.removed', { name: team.name }),
+        message: t('teams.following.removed', { name }),
         action: {
           label: t('common.actions.undo'),
           onPress: () => store.dispatch(teamsFollowed([team])),

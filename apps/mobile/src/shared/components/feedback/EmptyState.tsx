@@ -22,7 +22,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
         <View className="mb-3 h-24 w-24 items-center justify-center rounded-pill border border-divider bg-surface">
           <Icon name={icon} size={44} color="accentText" />
         </View>
-        <Text accessibilityRole="header" variant="title" className="text-center">
+        <Text accessibilityRole="header" variant="title" className="px-4 text-center">
           {title}
         </Text>
         {message !== undefined && (

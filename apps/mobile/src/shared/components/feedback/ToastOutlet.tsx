@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, use } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Entrance } from '../ui/motion';
 import { Text } from '../ui/Text';
 import { ToastContext, useToast } from './ToastProvider';
@@ -12,6 +14,7 @@ const POSITION_STYLE: ViewStyle = { position: 'absolute', left: 16, right: 16, b
 
 /** The focused screen draws the toast, which keeps it above native modals and clear of footers. */
 export function ToastOutlet(): ReactElement | null {
+  const { t } = useTranslation();
   const toast = use(ToastContext);
   const setToast = useToast();
   const isFocused = useIsFocused();
@@ -23,7 +26,7 @@ export function ToastOutlet(): ReactElement | null {
   return (
     <Entrance style={POSITION_STYLE}>
       <View
-        className={`min-h-12 flex-row items-center gap-2 rounded-control border py-1.5 pl-4 pr-2 ${isNegative ? 'border-negative bg-negativeSubtle' : 'border-outline bg-surfaceRaised'}`}
+        className={`min-h-12 flex-row items-center gap-1 rounded-control border py-1.5 pl-3 pr-1 ${isNegative ? 'border-negative bg-negativeSubtle' : 'border-outline bg-surfaceRaised'}`}
       >
         {isNegative && <Icon name="alert-circle" size={18} color="negative" />}
         <Text variant="label" className="flex-1">
@@ -40,6 +43,12 @@ export function ToastOutlet(): ReactElement | null {
             }}
           />
         )}
+        <IconButton
+          variant="plain"
+          icon="close"
+          accessibilityLabel={t('common.actions.dismiss')}
+          onPress={() => setToast(null)}
+        />
       </View>
     </Entrance>
   );

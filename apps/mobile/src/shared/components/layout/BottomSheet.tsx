@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -24,7 +25,10 @@ export function BottomSheet({
         }
       }}
     >
-      <SheetPanel {...panelProps} />
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <SheetPanel {...panelProps} />
+      </GestureHandlerRootView>
     </Modal>
   );
 }

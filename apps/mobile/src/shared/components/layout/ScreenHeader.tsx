@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CONSTRAINED_FONT_SCALE } from '../../styles/typography';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -43,12 +44,18 @@ export function ScreenHeader({
             accessibilityRole="header"
             variant={variant === 'tab' ? 'screenTitle' : 'heading'}
             numberOfLines={1}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
           >
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeScope } from '../../styles/ThemeScope';
 import { IconButton } from '../ui/IconButton';
 import { Entrance } from '../ui/motion';
 import { Text } from '../ui/Text';
+import { DraggableSheet } from './DraggableSheet';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
 const CONTENT_HEIGHT_STYLE: ViewStyle = { maxHeight: '90%' };
@@ -33,8 +33,27 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const dismiss = isDismissible ? onClose : undefined;
+  const header = (
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      <View className="flex-1">
+        <Text accessibilityRole="header" variant="title" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon="close"
+        accessibilityLabel={t('common.actions.close')}
+        isDisabled={!isDismissible}
+        onPress={onClose}
+      />
+    </View>
+  );
   return (
     <ThemeScope accessibilityViewIsModal onAccessibilityEscape={dismiss} className="flex-1">
       <Pressable
@@ -45,29 +64,7 @@ export function SheetPanel({
       />
       <KeyboardSafeView>
         <Entrance style={isScrollable ? CONTENT_HEIGHT_STYLE : FULL_HEIGHT_STYLE}>
-          <View
-            className="shrink grow rounded-t-sheet bg-surface"
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View className="mt-2.5 h-1 w-[42px] self-center rounded-pill bg-outline" />
-            <View className="flex-row items-center gap-3 px-4 py-3">
-              <View className="flex-1">
-                <Text accessibilityRole="header" variant="title" numberOfLines={3}>
-                  {title}
-                </Text>
-                {subtitle !== undefined && (
-                  <Text variant="caption" color="textSecondary">
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
-              <IconButton
-                icon="close"
-                accessibilityLabel={t('common.actions.close')}
-                isDisabled={!isDismissible}
-                onPress={onClose}
-              />
-            </View>
+          <DraggableSheet header={header} onDismiss={dismiss}>
             {isScrollable ? (
               <ScrollView
                 alwaysBounceVertical={false}
@@ -80,7 +77,7 @@ export function SheetPanel({
               <View className="flex-1">{children}</View>
             )}
             {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
-          </View>
+          </DraggableSheet>
         </Entrance>
       </KeyboardSafeView>
     </ThemeScope>

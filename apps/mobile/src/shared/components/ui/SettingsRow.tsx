@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { ColorToken } from '../../styles/colors';
 import { playHaptic } from '../../utils/haptics';
 import { AccessibleGroup } from './AccessibleGroup';
@@ -60,6 +61,7 @@ export function SettingsRow({
   children,
   ...labelProps
 }: SettingsRowProps): ReactElement {
+  const isValueBelowTitle = useIsNarrowLayout() && labelProps.caption === undefined;
   const accessibilityLabel = [labelProps.title, value, labelProps.caption]
     .filter(Boolean)
     .join(', ');
@@ -70,8 +72,8 @@ export function SettingsRow({
         onPress={onPress}
         className={ROW_CLASS_NAME}
       >
-        <RowLabel {...labelProps} />
-        {value !== undefined && (
+        <RowLabel {...labelProps} caption={isValueBelowTitle ? value : labelProps.caption} />
+        {value !== undefined && !isValueBelowTitle && (
           <Text color="textSecondary" className="max-w-[40%] text-right">
             {value}
           </Text>
