@@ -2,9 +2,9 @@ import { noop } from 'es-toolkit';
 import { ALL_INTERFACES, startHttpService } from './listen';
 
 export const DEV_PORTS = {
-  server: 4100,
-  previewProxy: 4101,
-  simulator: 4102,
+  server: 4200,
+  previewProxy: 4201,
+  simulator: 4202,
   phoneMetro: 8081,
   previewMetro: 8082,
 };

@@ -12,8 +12,8 @@ import { startSimulator } from './simulator';
 
 const TICK_INTERVAL_MS = 3_000;
 
-const DEFAULT_SERVER_ENVIRONMENT = {
-  LOG_LEVEL: 'warn',
+/** Any other game address is polled at the server's default intervals. */
+const SIMULATOR_POLL_INTERVALS = {
   GAME_POLL_INTERVAL_MS: '3000',
   GAME_IDLE_POLL_INTERVAL_MS: '3000',
 };
@@ -35,8 +35,9 @@ export async function startBackend(services: ServiceGroup, host: string): Promis
   );
   const relay = await services.add(startPushRelay({ onNotification: printNotification }));
   const config = parseConfig({
-    ...DEFAULT_SERVER_ENVIRONMENT,
     ...simulator.environment,
+    ...(process.env.GAME_API_URL ? {} : SIMULATOR_POLL_INTERVALS),
+    LOG_LEVEL: 'warn',
     PUSH_RELAY_URL: relay.url,
     TOKEN_ENCRYPTION_KEY: randomBytes(32).toString('base64'),
     // A variable that is set, such as GAME_API_URL or NEWS_FEED_URLS, replaces the value above.

@@ -10,6 +10,8 @@ import type { Game, Match, MatchSide, Player, Round } from './types';
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const OPEN_MARKET_HOURS = 52;
+/** Clients infer that a match without a clock has finished from the age of its kick-off. */
+const CONSOLIDATED_KICK_OFF_AGE_MS = 4 * HOUR_MS;
 const CONCURRENT_MATCH_COUNT = 2;
 const REVISION_CANDIDATES_PER_POSITION = 5;
 
@@ -150,6 +152,9 @@ export function consolidateRound(game: Game, round: Round): void {
     .filter((player) => round.scouts.has(player));
   for (const player of sortDescending(candidates, random).slice(0, game.revisedScoutCount)) {
     addScout(round.scouts.get(player), pickItem(random, ['DS', 'FS', 'FC'] as const));
+  }
+  for (const match of round.matches) {
+    match.kickOffMs = Math.min(match.kickOffMs, Date.now() - CONSOLIDATED_KICK_OFF_AGE_MS);
   }
   round.result = computeRoundResult(round, game.players);
 }
