@@ -91,6 +91,14 @@ describe('editor', () => {
 
     expect(screen.getAllByLabelText(/^Player \d+,/)).toHaveLength(12);
   });
+
+  test('withdraws the undo once another edit starts', async () => {
+    const app = await renderLineupEditor();
+
+    await pressButtons(app, 'Remove all players', 'Goalkeeper, empty slot', /^Player 21,/);
+
+    expect(screen.queryByLabelText('Undo')).toBeNull();
+  });
 });
 
 describe('Complete my lineup', () => {

@@ -91,6 +91,13 @@ test('shows sentences, not zeros, before round 1', async () => {
   expect(screen.queryByText('0.0')).toBeNull();
 });
 
+test('shows "No lineup", not zero points, for a round without a lineup', async () => {
+  await renderMyTeam(createMyTeamServer({ teamRounds: [buildTeamRound({ lineup: [] })] }));
+
+  expect(screen.getByText('No lineup in round 24.')).toBeOnTheScreen();
+  expect(screen.queryByText('0.0')).toBeNull();
+});
+
 test('shows cached values offline, with the editor disabled', async () => {
   const app = await renderMyTeam(createMyTeamServer({ market: OPEN_MARKET }));
 
@@ -139,7 +146,7 @@ describe('history chart', () => {
 
     fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 100 } });
 
-    expect(screen.getByText('Round 22: 50.0')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Round 22: 50.0')).toBeOnTheScreen();
   });
 
   test('loads on a retry after a failed request', async () => {

@@ -6,6 +6,7 @@ import {
   type Formation,
   type LineupDraft,
 } from '@parciometro/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
@@ -13,6 +14,7 @@ import { createTimeSlicer } from '../services/createTimeSlicer';
 import type { LineupEditor } from './useLineupEditor';
 
 interface DraftActions {
+  isCompleting: boolean;
   selectFormation: (formation: Formation) => void;
   completeLineup: () => Promise<void>;
   removeAllPlayers: () => void;
@@ -29,6 +31,7 @@ export function useDraftActions({
   const { t } = useTranslation();
   const { formatNameList } = useFormatters();
   const showToast = useToast();
+  const [isCompleting, setIsCompleting] = useState(false);
 
   function updateWithUndo(nextDraft: LineupDraft, message: string): void {
     updateDraft(nextDraft);
@@ -39,6 +42,7 @@ export function useDraftActions({
   }
 
   function selectFormation(formation: Formation): void {
+    showToast(null);
     const nextDraft = changeFormation(draft, formation, context);
     const keptIds = [...nextDraft.lineup, ...nextDraft.reserves];
     const droppedIds = [...draft.lineup, ...draft.reserves].filter(
@@ -50,12 +54,15 @@ export function useDraftActions({
   }
 
   async function completeLineup(): Promise<void> {
+    setIsCompleting(true);
     const filledDraft = await fillEmptySlots(draft, context, createTimeSlicer());
+    setIsCompleting(false);
     if (filledDraft) updateWithUndo(filledDraft, t('lineup.fill.done'));
     else showToast({ message: t('lineup.fill.impossible'), tone: 'negative' });
   }
 
   return {
+    isCompleting,
     selectFormation,
     completeLineup,
     removeAllPlayers: () =>

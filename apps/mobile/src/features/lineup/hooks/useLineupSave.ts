@@ -51,6 +51,7 @@ export function useLineupSave(editor: LineupEditor): LineupSave {
 
   async function saveDraft(): Promise<void> {
     const { teamId, draft } = editor;
+    showToast(null);
     setLastSave(null);
     setIsSaving(true);
     reportOutcome(draft, await dispatch(saveLineup({ teamId, draft, locale })));

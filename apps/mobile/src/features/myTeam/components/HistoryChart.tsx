@@ -59,7 +59,7 @@ export function HistoryChart({
       className="h-[172px]"
     >
       {width > 0 && (
-        <View aria-hidden className="pointer-events-none">
+        <View aria-hidden style={{ pointerEvents: 'none' }}>
           <LineChart
             areaChart
             disableScroll
@@ -69,7 +69,7 @@ export function HistoryChart({
             width={plotWidth}
             height={PLOT_HEIGHT_DP}
             spacing={spacing}
-            initialSpacing={PLOT_PADDING_DP}
+            initialSpacing={series.length === 1 ? plotWidth / 2 : PLOT_PADDING_DP}
             endSpacing={0}
             yAxisOffset={minValue}
             maxValue={stepValue * stepCount}
@@ -81,6 +81,7 @@ export function HistoryChart({
             xAxisColor={colors.divider}
             xAxisLabelTextStyle={{
               ...labelStyle,
+              width: ROUND_LABEL_WIDTH_DP,
               minWidth: ROUND_LABEL_WIDTH_DP,
               alignSelf: 'center',
             }}
@@ -89,7 +90,12 @@ export function HistoryChart({
             rulesColor={colors.divider}
             showReferenceLine1={average !== null}
             referenceLine1Position={average ?? undefined}
-            referenceLine1Config={{ color: colors.outline, dashWidth: 3, dashGap: 4 }}
+            referenceLine1Config={{
+              type: 'dashed',
+              color: colors.outline,
+              dashWidth: 3,
+              dashGap: 4,
+            }}
             thickness={2}
             color={colors.progressFill}
             dataPointsColor={colors.progressFill}

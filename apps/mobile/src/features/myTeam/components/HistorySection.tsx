@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ApiError } from '@/shared/api/apiError';
-import { Card, Notice, Pill, SectionHeading, SegmentedControl } from '@/shared/components';
+import { Card, Notice, SectionHeading, SegmentedControl, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 import {
   buildHistorySeries,
@@ -52,7 +52,7 @@ export function HistorySection({ history, error, onRetry }: HistorySectionProps)
       {selectedEntry ? (
         <Card className="gap-1 px-3 pb-1 pt-3">
           <View className="flex-row flex-wrap items-center gap-2">
-            <View className="min-w-44 grow">
+            <View className="min-w-40 flex-1">
               <SegmentedControl
                 accessibilityLabel={t('myTeam.history.metricLabel')}
                 options={HISTORY_METRICS.map((value) => ({
@@ -63,7 +63,18 @@ export function HistorySection({ history, error, onRetry }: HistorySectionProps)
                 onChange={setMetric}
               />
             </View>
-            <Pill tone="accent" label={formatEntry(selectedEntry)} />
+            <View
+              accessible
+              accessibilityLabel={formatEntry(selectedEntry)}
+              className="ml-auto min-w-20 items-end"
+            >
+              <Text variant="caption" color="textSecondary">
+                {t('common.round', { round: selectedEntry.round })}
+              </Text>
+              <Text variant="points" color="accentText">
+                {formatValue(selectedEntry.value)}
+              </Text>
+            </View>
           </View>
           <HistoryChart
             series={series}

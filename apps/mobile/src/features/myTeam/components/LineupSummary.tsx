@@ -11,6 +11,16 @@ import { SectionFallback } from './SectionFallback';
 const TOP_SCORER_COUNT = 5;
 const NARROW_TOP_SCORER_COUNT = 4;
 
+function EmptySummary({ message }: { message: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeading title={t('lineup.title')} />
+      <Notice icon="shirt-outline" message={message} />
+    </>
+  );
+}
+
 interface LineupSummaryProps {
   result: TeamResult;
   context: ScoringContext;
@@ -24,7 +34,7 @@ export function LineupSummary({ result, context, onRetry }: LineupSummaryProps):
   const isNarrowLayout = useIsNarrowLayout();
   const { teamId, status, teamRound, error } = result;
   if (status === 'noRound') {
-    return <Notice icon="hourglass-outline" message={t('myTeam.lineup.noRound')} />;
+    return <EmptySummary message={t('myTeam.lineup.noRound')} />;
   }
   if (!teamRound) {
     return (
@@ -38,13 +48,7 @@ export function LineupSummary({ result, context, onRetry }: LineupSummaryProps):
   }
   const { round, isFinal } = teamRound;
   if (status === 'noLineup') {
-    return (
-      <Notice
-        icon="shirt-outline"
-        title={t('common.noLineup')}
-        message={t('myTeam.lineup.noLineup', { round })}
-      />
-    );
+    return <EmptySummary message={t('myTeam.lineup.noLineup', { round })} />;
   }
 
   const topScorers = buildLineupBreakdown(teamRound, context)

@@ -21,7 +21,8 @@ export function MyTeamCard({ team, market, teamRound, isStale }: MyTeamCardProps
   const { formatInlineDayAndTime, formatPoints } = useFormatters();
   const navigation = useNavigation();
   const matches = useAppSelector(selectSnapshot)?.matches ?? [];
-  const isLive = !isStale && matches.some(({ isValid, status }) => isValid && status === 'inPlay');
+  const hasMatchInPlay = matches.some(({ isValid, status }) => isValid && status === 'inPlay');
+  const isLive = market.status === 'closed' && hasMatchInPlay && !isStale;
   const isMarketOpen = market.status === 'open';
   const { livePoints = null, projectedPoints = null, championshipPoints = null } = teamRound ?? {};
   const playedCount =

@@ -1,29 +1,25 @@
 import type { Team } from '@parciometro/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SignInPrompt, useSavedLineup } from '@/features/lineup';
 import { TeamActions } from '@/features/teams';
-import { getChangeColor, MetricTile, Screen, Skeleton } from '@/shared/components';
-import { useFormatters } from '@/shared/i18n';
+import { Screen, Skeleton } from '@/shared/components';
 import { selectAccount, useAppSelector, useMarket, useQueryState, useTeamRound } from '@/state';
 import { useGetTeamHistoryQuery } from '../api/historyApi';
 import { EditorButton } from './EditorButton';
 import { HistorySection } from './HistorySection';
 import { LineupSummary } from './LineupSummary';
 import { MyTeamCard } from './MyTeamCard';
+import { ValueTiles } from './ValueTiles';
 
 function AccountTeamScreen({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatSignedMoney } = useFormatters();
   const { market, isLoading, error, staleness, refresh } = useMarket();
   const { result, context, retry } = useTeamRound(team.teamId);
   const { savedLineup, refetch: refetchLineup } = useSavedLineup();
   const historyQuery = useGetTeamHistoryQuery(team.teamId);
   const historyState = useQueryState(historyQuery);
   const { teamRound } = result;
-  const value = teamRound?.value ?? savedLineup?.budget ?? null;
-  const valueChange = teamRound?.valueChange ?? null;
   return (
     <Screen
       variant="tab"
@@ -50,15 +46,11 @@ function AccountTeamScreen({ team }: { team: Team }): ReactElement {
           isStale={staleness !== null}
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
-        <MetricTile label={t('myTeam.value')} value={formatMoney(value)} />
-        <MetricTile
-          label={t('myTeam.valueChange')}
-          value={formatSignedMoney(valueChange)}
-          color={getChangeColor(valueChange)}
-        />
-        <MetricTile label={t('myTeam.balance')} value={formatMoney(savedLineup?.balance ?? null)} />
-      </View>
+      <ValueTiles
+        value={teamRound?.value ?? savedLineup?.budget ?? null}
+        valueChange={teamRound?.valueChange ?? null}
+        balance={savedLineup?.balance ?? null}
+      />
       <HistorySection
         history={historyQuery.currentData}
         error={historyState.error}

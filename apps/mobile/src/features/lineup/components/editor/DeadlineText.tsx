@@ -6,13 +6,13 @@ import { useFormatters } from '@/shared/i18n';
 /** A component of its own, so that a tick does not render the editor again. */
 export function DeadlineText({ market }: { market: MarketStatus }): string {
   const { t } = useTranslation();
-  const { formatCountdown } = useFormatters();
+  const { formatShortCountdown } = useFormatters();
   const { round, status, closesAt } = market;
   const remainingMs = useRemainingMs(Date.parse(closesAt));
   if (status !== 'open') {
     return `${t('common.round', { round })} · ${t(`common.marketStatuses.${status}`)}`;
   }
   return remainingMs > 0
-    ? t('lineup.closesIn', { round, duration: formatCountdown(remainingMs) })
+    ? t('lineup.closesIn', { round, duration: formatShortCountdown(remainingMs) })
     : t('lineup.closing', { round });
 }

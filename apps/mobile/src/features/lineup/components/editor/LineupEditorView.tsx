@@ -1,5 +1,5 @@
 import { FORMATIONS } from '@parciometro/domain';
-import { useTransition, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Staleness } from '@/shared/api/staleness';
@@ -25,10 +25,9 @@ export function LineupEditorView({
 }: LineupEditorViewProps): ReactElement {
   const { t } = useTranslation();
   const { draft, context, hasUnsavedChanges, isReadOnly } = editor;
-  const { selectFormation, completeLineup, removeAllPlayers, discardChanges } =
+  const { isCompleting, selectFormation, completeLineup, removeAllPlayers, discardChanges } =
     useDraftActions(editor);
   const save = useLineupSave(editor);
-  const [isCompleting, startCompletion] = useTransition();
   const isBusy = save.isSaving || isCompleting;
   return (
     <Screen
@@ -52,7 +51,7 @@ export function LineupEditorView({
           save={save}
           notice={notice}
           isCompleting={isCompleting}
-          onComplete={() => startCompletion(completeLineup)}
+          onComplete={() => void completeLineup()}
         />
       }
     >

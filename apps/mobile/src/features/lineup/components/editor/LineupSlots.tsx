@@ -8,7 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Bench, EmptyPitchSlot, Pitch, SectionHeading } from '@/shared/components';
+import { Bench, EmptyPitchSlot, Pitch, SectionHeading, useToast } from '@/shared/components';
 import type { LineupEditor } from '../../hooks/useLineupEditor';
 import { SlotActionSheet } from './SlotActionSheet';
 import { SlotView } from './SlotView';
@@ -22,6 +22,7 @@ interface LineupSlotsProps {
 export function LineupSlots({ editor, isBusy }: LineupSlotsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const showToast = useToast();
   const [selectedSlot, setSelectedSlot] = useState<LineupSlot | null>(null);
   const { draft, context, isReadOnly } = editor;
   const starterSlots = listStarterSlots(draft, context);
@@ -30,6 +31,8 @@ export function LineupSlots({ editor, isBusy }: LineupSlotsProps): ReactElement 
 
   function openSlot(slot: LineupSlot): void {
     if (isBusy) return;
+    // A pending undo would also revert the edit that starts here.
+    showToast(null);
     if (slot.playerId === null) navigation.navigate('PlayerPicker', slot);
     else setSelectedSlot(slot);
   }

@@ -37,7 +37,7 @@ export function CandidateList({
   const navigation = useNavigation();
   const clubsById = use(ClubsContext);
   const snapshot = useAppSelector(selectSnapshot);
-  const { draft, context, market, isReadOnly, updateDraft } = editor;
+  const { draft, market, isReadOnly, updateDraft } = editor;
   const matchesByClubId = indexMatchesByClubId(
     snapshot?.round === market.round ? snapshot.matches : [],
   );
