@@ -1,5 +1,5 @@
 import { sessionSchema } from '@parciometro/domain';
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import type { RootState } from '../store';
 import { signedIn, signedOut } from './sessionActions';
@@ -7,14 +7,22 @@ import { signedIn, signedOut } from './sessionActions';
 const accountSchema = sessionSchema.omit({ token: true });
 export type Account = z.infer<typeof accountSchema>;
 
-export const accountStateSchema = z.object({ account: accountSchema.nullable() });
+export const accountStateSchema = z.object({
+  account: accountSchema.nullable(),
+  /** Fills the sign-in form after the session has expired. */
+  email: z.string().nullable().default(null),
+});
 
-const initialState: z.infer<typeof accountStateSchema> = { account: null };
+const initialState: z.infer<typeof accountStateSchema> = { account: null, email: null };
 
 export const accountSlice = createSlice({
   name: 'account',
   initialState,
-  reducers: {},
+  reducers: {
+    emailStored(state, action: PayloadAction<string>) {
+      state.email = action.payload;
+    },
+  },
   extraReducers: (builder) => {
     builder.addCase(signedIn, (state, { payload: { gameTeamId, nickname, expiresAt, team } }) => {
       state.account = { gameTeamId, nickname, expiresAt, team };
@@ -23,5 +31,9 @@ export const accountSlice = createSlice({
   },
 });
 
+export const { emailStored } = accountSlice.actions;
+
 /** The account stays after its session has expired. */
 export const selectAccount = (state: RootState): Account | null => state.account.account;
+
+export const selectAccountEmail = (state: RootState): string | null => state.account.email;
