@@ -1,0 +1,21 @@
+import type { NewsItem } from '@parciometro/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text, Touchable } from '@/shared/components';
+import { useNewsLink } from '../hooks/useNewsLink';
+import { NewsImage } from './NewsImage';
+
+export function NewsRow({ item }: { item: NewsItem }): ReactElement {
+  const { timeText, ...linkProps } = useNewsLink(item);
+  return (
+    <Touchable {...linkProps} className="flex-row items-center gap-3 p-3">
+      <View className="flex-1 gap-1">
+        <Text weight="bold">{item.title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {`${item.source} · ${timeText}`}
+        </Text>
+      </View>
+      <NewsImage url={item.imageUrl} iconSize={26} className="h-16 w-[84px] rounded-control" />
+    </Touchable>
+  );
+}
