@@ -7,7 +7,7 @@ const SCHEDULE_CHECK_INTERVAL_MS = 1_000;
 const BANNER_STYLE = `position: fixed; top: 8px; left: 50%; transform: translateX(-50%); z-index: 1000;
   box-sizing: border-box; width: min(374px, 100vw - 16px); padding: 12px 16px; border-radius: 20px;
   background: #3a3a44; color: #fff; box-shadow: 0 8px 24px #0008; cursor: pointer;
-  font: 14px/20px system-ui, sans-serif; white-space: pre-line`;
+  font: 14px/20px Roboto, system-ui, sans-serif; white-space: pre-line`;
 
 function showBanner({ title, body }: AlertPayload, onClick: () => void): void {
   const heading = Object.assign(document.createElement('strong'), { textContent: title });

@@ -162,6 +162,18 @@ describe('timeline', () => {
     expect(server.getRequests('/events')).toHaveLength(1);
   });
 
+  test("shows a lost clean sheet among the latest events only for a followed team's player", async () => {
+    const events = [2, 3].map((playerId) =>
+      buildRoundEvent({ eventId: playerId, playerId, type: 'cleanSheetLost' }),
+    );
+
+    await renderRound({ events });
+
+    expect(screen.getByText(/lost the clean sheet/)).toHaveTextContent(
+      'Player 2 lost the clean sheet',
+    );
+  });
+
   test('follows the poll while the stream is down', async () => {
     const { server } = await renderRound({ events: [GOAL] });
     await openTab('Timeline');
@@ -178,7 +190,7 @@ describe('timeline', () => {
 
     await openTab('Timeline');
 
-    expect(screen.getByText('The ball is not rolling yet')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting for kick-off')).toBeOnTheScreen();
   });
 
   test('names its round once the market reopens', async () => {

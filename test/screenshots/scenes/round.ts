@@ -4,7 +4,7 @@ import type { Scene } from '../scene';
 export const scenes: Scene[] = [
   {
     name: 'live',
-    followedTeamIds: range(1, 12),
+    followedTeamIds: range(1, 31),
     guestTeamId: 1,
     run: async ({ page, stack, t, capture, pressButton, waitForText }) => {
       const openView = (name: string) => page.getByRole('tab', { name }).click();

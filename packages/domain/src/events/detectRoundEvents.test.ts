@@ -1,5 +1,5 @@
 import { buildClub, buildMatch, buildPlayer, buildScore } from '@parciometro/builders';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { detectRoundEvents } from './detectRoundEvents';
 

@@ -1,8 +1,15 @@
 import type { NotificationPermission } from '@/platform/pushGateway';
-import { api, type AppThunk } from '@/state';
+import type { Services } from '@/platform/services';
+import { api } from '@/state';
 
-const readPermission: AppThunk<Promise<NotificationPermission>> = (_, __, { pushGateway }) =>
-  pushGateway.getPermission();
+/** A thunk, since RTK Query types the services that it passes to `queryFn` as unknown. */
+function readPermission(
+  _: unknown,
+  __: unknown,
+  services: Services,
+): Promise<NotificationPermission> {
+  return services.pushGateway.getPermission();
+}
 
 const permissionApi = api.injectEndpoints({
   endpoints: (build) => ({

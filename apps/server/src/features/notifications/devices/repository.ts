@@ -30,19 +30,25 @@ export async function saveDevice(
   installationId: string,
   { pushToken, platform, locale, teamIds }: Device,
 ): Promise<void> {
-  const removed = await client.query<DeviceTeams>(
-    `DELETE FROM devices WHERE installation_id = $1 OR push_token = $2
-     RETURNING team_ids AS "teamIds"`,
-    [installationId, pushToken],
-  );
-  // A conflict is a concurrent registration of the same device, which is as recent as this one.
-  const added = await client.query<DeviceTeams>(
-    `INSERT INTO devices (installation_id, push_token, platform, locale, team_ids)
-     VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING
-     RETURNING team_ids AS "teamIds"`,
-    [installationId, pushToken, platform, locale, [...new Set(teamIds)]],
-  );
-  await updateDeviceCounts(client, removed.rows, added.rows[0]?.teamIds);
+  const uniqueTeamIds = [...new Set(teamIds)];
+  const removedDevices: DeviceTeams[] = [];
+  let isInserted = false;
+  // The insert conflicts when a concurrent registration commits first, which is then replaced too.
+  while (!isInserted) {
+    const { rows } = await client.query<DeviceTeams>(
+      `DELETE FROM devices WHERE installation_id = $1 OR push_token = $2
+       RETURNING team_ids AS "teamIds"`,
+      [installationId, pushToken],
+    );
+    removedDevices.push(...rows);
+    const { rowCount } = await client.query(
+      `INSERT INTO devices (installation_id, push_token, platform, locale, team_ids)
+       VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING`,
+      [installationId, pushToken, platform, locale, uniqueTeamIds],
+    );
+    isInserted = rowCount === 1;
+  }
+  await updateDeviceCounts(client, removedDevices, uniqueTeamIds);
 }
 
 export async function deleteDevice(client: Queryable, installationId: string): Promise<void> {

@@ -27,17 +27,18 @@ export async function listUnloadedTeamIds(
   return rows.map(({ teamId }) => teamId);
 }
 
-/** The stored teams that have the scorer as a starter, by team id. */
+/** The stored teams that have the scorer as a starter, by team id. Each `lineup` holds only him. */
 export async function readScorerTeams(
   database: Queryable,
   { season, round, playerId }: GoalEvent,
 ): Promise<Map<number, AlertTeam>> {
-  const { rows } = await database.query<AlertTeam>(
-    `SELECT team_id AS "teamId", team_name AS name, to_json(starter_ids) AS lineup,
-       captain_id AS "captainId"
-     FROM team_rounds
-     WHERE season = $1 AND round = $2 AND NOT is_final AND starter_ids @> ARRAY[$3::integer]`,
-    [season, round, playerId],
+  const lineup = [playerId];
+  const { rows } = await database.query<Omit<AlertTeam, 'lineup'>>(
+    `SELECT team_id AS "teamId", team_name AS name, captain_id AS "captainId"
+     FROM team_rounds WHERE season = $1 AND round = $2 AND NOT is_final AND starter_ids @> $3`,
+    [season, round, lineup],
   );
-  return new Map(rows.map((team) => [team.teamId, team]));
+  return new Map(
+    rows.map(({ teamId, name, captainId }) => [teamId, { teamId, name, captainId, lineup }]),
+  );
 }

@@ -42,12 +42,17 @@ export function createRelayClient(
   { config, logger }: Pick<Services, 'config' | 'logger'>,
 ): RelayClient {
   const { iosBundleId, pushRelayToken } = config;
+  const headers = {
+    'Content-Type': 'application/json',
+    ...(pushRelayToken && { Authorization: `Bearer ${pushRelayToken}` }),
+  };
 
   async function postEntries(entries: RelayEntry[]): Promise<z.infer<typeof relayResponseSchema>> {
     const { status, bytes } = await fetchBytes(`${relayUrl}/api/push`, {
       method: 'POST',
-      headers: pushRelayToken ? { Authorization: `Bearer ${pushRelayToken}` } : {},
-      json: { notifications: entries },
+      headers,
+      // fetch validates a string body character by character, which a buffer avoids.
+      body: Buffer.from(JSON.stringify({ notifications: entries })),
       signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),
     });
     if (status !== 200) throw new Error(`relay status must be 200, received ${status}`);

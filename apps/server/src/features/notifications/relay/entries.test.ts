@@ -51,7 +51,7 @@ test('an Android entry has the channel, tag and remaining lifetime, and no topic
         notification: { title: 'Title', body: 'Body', channel_id: 'goals', tag: 'goal-1' },
       },
       data: {
-        body: JSON.stringify({ ...EVENT, teamId: 7 }),
+        body: JSON.stringify({ teamId: 7, ...EVENT }),
         title: 'Title',
         message: 'Body',
         tag: 'goal-1',

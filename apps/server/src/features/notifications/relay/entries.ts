@@ -37,7 +37,7 @@ function buildIosFields(
     sound: 'default',
     collapse_id: collapseId,
     expiration: Math.floor(expiresAt.getTime() / 1000),
-    data: { body: { ...event, teamId } },
+    data: { body: { teamId, ...event } },
   };
 }
 
@@ -53,7 +53,7 @@ function buildAndroidFields(
       ttl: `${ttlSeconds}s`,
       notification: { title, body, channel_id: GOAL_CHANNEL_ID, tag: collapseId },
     },
-    data: { body: JSON.stringify({ ...event, teamId }), title, message: body, tag: collapseId },
+    data: { body: JSON.stringify({ teamId, ...event }), title, message: body, tag: collapseId },
   };
 }
 
@@ -78,8 +78,7 @@ export function buildRelayEntries(
 ): RelayEntry[] {
   const entries = new Map<string, RelayEntry>();
   for (const alert of alerts) {
-    const { teamId, title, body } = alert.notification;
-    const key = [alert.platform, teamId, title, body].join('\n');
+    const key = `${alert.platform} ${alert.notification.teamId} ${alert.notification.body}`;
     const entry = entries.get(key);
     if (entry) entry.tokens.push(alert.pushToken);
     else entries.set(key, buildEntry(alert, entries.size, context));

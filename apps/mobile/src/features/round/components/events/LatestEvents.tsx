@@ -20,7 +20,13 @@ export function LatestEvents({
   onShowAll,
 }: LatestEventsProps): ReactElement | null {
   const { t } = useTranslation();
-  if (events.length === 0) return null;
+  // One goal costs a whole defence its clean sheet, which would fill the list.
+  const latestEvents = events
+    .filter(
+      ({ type, playerId }) => type !== 'cleanSheetLost' || getOwnership(playerId).teamCount > 0,
+    )
+    .slice(0, LATEST_EVENT_COUNT);
+  if (latestEvents.length === 0) return null;
   return (
     <>
       <SectionHeading
@@ -28,7 +34,7 @@ export function LatestEvents({
         action={{ label: t('round.events.showAll'), onPress: onShowAll }}
       />
       <RowGroup>
-        {events.slice(0, LATEST_EVENT_COUNT).map((event) => (
+        {latestEvents.map((event) => (
           <EventRow key={event.eventId} event={event} {...getOwnership(event.playerId)} />
         ))}
       </RowGroup>
