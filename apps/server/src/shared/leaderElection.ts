@@ -8,7 +8,7 @@ const HEARTBEAT_INTERVAL_MS = 500;
 const IDLE_SESSION_TIMEOUT_MS = 4_000;
 
 /** Throws if the lock has been lost, which a suspended leader learns only after it resumes. */
-export type AssertLeadership = (client: Queryable) => Promise<void>;
+type AssertLeadership = (client: Queryable) => Promise<void>;
 
 /** `signal` aborts when leadership is lost. */
 export type LeaderJob = (signal: AbortSignal, assertLeadership: AssertLeadership) => Promise<void>;

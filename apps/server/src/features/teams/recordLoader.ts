@@ -19,7 +19,7 @@ export interface LoadOptions extends Omit<GameCaller, 'requestId'> {
 }
 
 /** Has neither `record` nor `error` while the request is pending. */
-export interface RecordResult {
+interface RecordResult {
   key: TeamRoundKey;
   record?: TeamRecord;
   error?: ApiError;

@@ -7,6 +7,7 @@ export function findNewEvents(
   snapshot: LiveSnapshot,
   { players, clubs }: GameScores,
 ): DetectedEvent[] {
+  if (snapshot === previous) return [];
   const previousScores = hasScoreBaseline ? previous.scores : null;
   const at = snapshot.updatedAt;
   const events = detectRoundEvents({ ...snapshot, previousScores, players, clubs, at });
