@@ -1,13 +1,12 @@
 import type { FileTransfer } from '@/platform/fileTransfer';
+import { downloadFile } from './downloadFile';
 
 /** A download stands in for the share sheet, and a file input for the document picker. */
 export const browserFileTransfer: FileTransfer = {
   shareJsonFile({ fileName, text }) {
-    const link = document.createElement('a');
-    link.download = fileName;
-    link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
-    link.click();
-    URL.revokeObjectURL(link.href);
+    const url = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+    downloadFile(url, fileName);
+    URL.revokeObjectURL(url);
     return Promise.resolve();
   },
 
