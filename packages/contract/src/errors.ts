@@ -34,4 +34,3 @@ export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]
 export const errorResponseSchema = z
   .object({ code: errorCodeSchema, message: z.string() })
   .meta({ id: 'Error' });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

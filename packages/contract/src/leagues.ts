@@ -6,7 +6,7 @@ import {
   standingRowSchema,
 } from '@parciometro/domain';
 import * as z from 'zod';
-import { createIntegerParameter } from './parameters';
+import { allowBlank, createIntegerParameter } from './parameters';
 
 /** GET /leagues */
 export const leaguesResponseSchema = z.array(leagueSchema);
@@ -17,10 +17,10 @@ export const leagueParamsSchema = z.object({
 });
 
 export const standingsQuerySchema = z.object({
-  filter: standingFilterSchema.default('championship'),
+  filter: allowBlank(standingFilterSchema.default('championship')),
   /** A final round, for the `round` filter. Default: the last final round. */
-  period: createIntegerParameter(roundSchema).optional(),
-  page: createIntegerParameter(z.int32().min(1)).default(1),
+  period: allowBlank(createIntegerParameter(roundSchema).optional()),
+  page: allowBlank(createIntegerParameter(z.int32().min(1)).default(1)),
 });
 export type StandingsQuery = z.infer<typeof standingsQuerySchema>;
 

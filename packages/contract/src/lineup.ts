@@ -1,5 +1,6 @@
 import {
   decimalSchema,
+  idSchema,
   lineupDraftSchema,
   marketPlayerSchema,
   roundSchema,
@@ -8,7 +9,12 @@ import {
 import * as z from 'zod';
 
 /** PUT /lineup. A lineup that breaks a rule of the game is a 422, not a 400. */
-export const lineupRequestSchema = lineupDraftSchema.meta({ id: 'LineupRequest' });
+export const lineupRequestSchema = lineupDraftSchema
+  .extend({
+    captainId: idSchema.nullable().default(null),
+    luxuryReserveId: idSchema.nullable().default(null),
+  })
+  .meta({ id: 'LineupRequest' });
 
 /** GET and PUT /lineup: the lineup saved in the game for `round`. */
 export const lineupResponseSchema = lineupDraftSchema.extend({

@@ -16,3 +16,8 @@ export function createIntegerParameter(
 export const tokenSchema = z
   .string()
   .regex(/^[\x21-\x7e]+$/, 'expected printable ASCII without spaces');
+
+/** A query parameter that may be omitted or blank, as in `?round=`. */
+export function allowBlank<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>> {
+  return z.preprocess((value) => (value === '' ? undefined : value), schema);
+}

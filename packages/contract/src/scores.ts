@@ -1,6 +1,6 @@
 import { liveSnapshotSchema, roundEventSchema, type LiveSnapshot } from '@parciometro/domain';
 import * as z from 'zod';
-import { createIntegerParameter } from './parameters';
+import { allowBlank, createIntegerParameter } from './parameters';
 
 /** The ETag of GET /scores/live. A phone derives it too, after applying changes from the stream. */
 export function buildSnapshotEtag({ snapshotVersion, staleSince }: StreamStatus): string {
@@ -9,7 +9,9 @@ export function buildSnapshotEtag({ snapshotVersion, staleSince }: StreamStatus)
 }
 
 /** GET /events: the events of the round in progress, else of the last final round; oldest first. */
-export const eventsQuerySchema = z.object({ afterId: createIntegerParameter(z.int()).optional() });
+export const eventsQuerySchema = z.object({
+  afterId: allowBlank(createIntegerParameter(z.int()).optional()),
+});
 
 /** Also the data of the stream's `events` message. */
 export const eventsResponseSchema = z.array(roundEventSchema);

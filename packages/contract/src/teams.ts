@@ -10,7 +10,7 @@ import {
   teamSchema,
 } from '@parciometro/domain';
 import * as z from 'zod';
-import { createIntegerParameter } from './parameters';
+import { allowBlank, createIntegerParameter } from './parameters';
 
 /** GET /teams/search */
 export const teamSearchQuerySchema = z.object({ q: searchTextSchema });
@@ -19,7 +19,9 @@ export const teamSearchResponseSchema = z.array(teamSchema);
 export const teamParamsSchema = z.object({ id: createIntegerParameter(idSchema) });
 
 /** Default `round`: the round in progress, else the last final round. */
-export const roundQuerySchema = z.object({ round: createIntegerParameter(roundSchema).optional() });
+export const roundQuerySchema = z.object({
+  round: allowBlank(createIntegerParameter(roundSchema).optional()),
+});
 
 /** GET /teams/{id}/round */
 export const teamRoundResponseSchema = teamRoundSchema.extend({ players: z.array(playerSchema) });

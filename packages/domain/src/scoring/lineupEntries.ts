@@ -54,7 +54,7 @@ function buildLineupEntry(
   };
 }
 
-export function comparePositions(
+function comparePositions(
   first: Pick<Player, 'position'>,
   second: Pick<Player, 'position'>,
 ): number {

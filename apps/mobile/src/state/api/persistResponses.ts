@@ -8,7 +8,7 @@ import {
   standingsResponseSchema,
   teamHistoryResponseSchema,
 } from '@parciometro/contract';
-import { persistReducer } from 'redux-persist';
+import { createTransform, persistReducer } from 'redux-persist';
 import * as z from 'zod';
 import { createCacheConfig } from '../persistence/persistCache';
 import type { api } from './api';
@@ -34,6 +34,8 @@ const persistedQueriesSchema = z.record(
     .looseObject({ endpointName: z.string(), status: z.literal('fulfilled'), data: z.unknown() })
     .refine(({ endpointName, data }) => SCHEMAS_BY_ENDPOINT[endpointName]?.safeParse(data).success),
 );
+
+const providedTagsSchema = z.object({ tags: z.looseObject({}), keys: z.looseObject({}) });
 
 type ApiState = ReturnType<typeof api.reducer>;
 
@@ -64,9 +66,9 @@ export function persistResponses(
   return persistReducer<ApiState>(
     createCacheConfig({
       name: 'responses',
-      field: 'queries',
-      schema: persistedQueriesSchema,
-      trimValue: trimQueries,
+      // `provided` holds the tags by which a change of round invalidates the responses.
+      schema: z.object({ queries: persistedQueriesSchema, provided: providedTagsSchema }),
+      transforms: [createTransform(trimQueries, null, { whitelist: ['queries'] })],
     }),
     reducer,
   );

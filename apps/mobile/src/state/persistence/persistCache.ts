@@ -6,60 +6,63 @@ import {
   type PersistConfig,
   type PersistedState,
 } from 'redux-persist';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { parsePersistedText } from './parsePersistedText';
 
 /** Pending writes are also flushed when the app leaves the foreground. */
 const CACHE_WRITE_INTERVAL_MS = 30_000;
 
-interface CacheOptions<Value> {
+interface CacheOptions {
   name: string;
-  /**
-   * The one field that is persisted. redux-persist serialises one field per interval and writes
-   * only when none is left, so two fields that keep changing would never be written.
-   */
-  field: string;
-  schema: z.ZodType;
-  /** Reduces the value before it is written, to keep the key under 1 MB. */
-  trimValue: (value: Value) => unknown;
+  /** Its fields are the ones that are persisted. */
+  schema: z.ZodObject;
+  /** Reduces the state before it is written, to keep the key under 1 MB. */
+  transforms: PersistConfig<unknown>['transforms'];
 }
 
 /** A cache that cannot be read or fails `schema` starts empty, so it needs no migrations. */
-export function createCacheConfig<State, Value>({
+export function createCacheConfig<State>({
   name,
-  field,
   schema,
-  trimValue,
-}: CacheOptions<Value>): PersistConfig<State> {
+  transforms,
+}: CacheOptions): PersistConfig<State> {
   const storageKey = `cache:${name}`;
 
   async function getStoredState(): Promise<PersistedState> {
     const text = await AsyncStorage.getItem(storageKey);
     if (text === null) return undefined;
-    const value = schema.parse(parsePersistedText(text)[field]);
-    return { [field]: value, _persist: { version: -1, rehydrated: true } };
+    return {
+      ...schema.parse(parsePersistedText(text)),
+      _persist: { version: -1, rehydrated: true },
+    };
   }
 
   return {
     key: storageKey,
     keyPrefix: '',
     storage: AsyncStorage,
-    whitelist: [field],
-    transforms: [createTransform(trimValue, null, { whitelist: [field] })],
+    whitelist: Object.keys(schema.shape),
+    transforms,
     getStoredState,
     throttle: CACHE_WRITE_INTERVAL_MS,
     timeout: 0,
   };
 }
 
-/** Persists a slice of remote data, whose state moves under `cache`. */
+/**
+ * Persists a slice of remote data, whose state moves under the one field `cache`. redux-persist
+ * serialises one field per interval and writes only when none is left, so two fields that change
+ * with every score would never be written.
+ */
 export function persistCache<State>(
   slice: { name: string; reducer: Reducer<State> },
   schema: z.ZodType<State>,
-  trimValue: (state: State) => State = (state) => state,
+  trimState: (state: State) => State = (state) => state,
 ): ReturnType<typeof persistReducer<{ cache: State }>> {
-  return persistReducer<{ cache: State }>(
-    createCacheConfig({ name: slice.name, field: 'cache', schema, trimValue }),
-    combineReducers({ cache: slice.reducer }),
-  );
+  const config = createCacheConfig<{ cache: State }>({
+    name: slice.name,
+    schema: z.object({ cache: schema }),
+    transforms: [createTransform(trimState, null, { whitelist: ['cache'] })],
+  });
+  return persistReducer(config, combineReducers({ cache: slice.reducer }));
 }
