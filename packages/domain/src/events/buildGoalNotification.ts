@@ -53,22 +53,22 @@ function formatMatchState({ scoreline, minute }: GoalEvent): string {
   return [scoreline, minute === null ? null : `${minute}’`].filter(Boolean).join(' · ');
 }
 
-function formatBody({ event, teams, locale, captainFactor }: GoalNotificationInput): string {
+/** Empty when no team has the scorer in that role. */
+function formatPointsLine(
+  { event, locale, captainFactor }: GoalNotificationInput,
+  scorerTeams: readonly AlertTeam[],
+  role: 'captain' | 'starter',
+): string {
+  const isCaptain = role === 'captain';
+  const teams = scorerTeams.filter(({ captainId }) => (captainId === event.playerId) === isCaptain);
+  if (teams.length === 0) return '';
+  const points = isCaptain ? multiplyDecimal(event.points, captainFactor) : event.points;
   const { formatCaptainPoints, formatTeamPoints } = GOAL_MESSAGES[locale];
-  const isCaptainOf = (team: AlertTeam): boolean => team.captainId === event.playerId;
-  const groups = [
-    { teams: teams.filter(isCaptainOf), factor: captainFactor, formatLine: formatCaptainPoints },
-    { teams: teams.filter((team) => !isCaptainOf(team)), factor: 1, formatLine: formatTeamPoints },
-  ];
-  const pointsLines = groups
-    .filter((group) => group.teams.length > 0)
-    .map((group) =>
-      group.formatLine(
-        formatPoints(multiplyDecimal(event.points, group.factor), locale, { isSigned: true }),
-        formatTeamNames(group.teams, locale),
-      ),
-    );
-  return [...pointsLines, formatMatchState(event)].filter(Boolean).join('\n');
+  const formatLine = isCaptain ? formatCaptainPoints : formatTeamPoints;
+  return formatLine(
+    formatPoints(points, locale, { isSigned: true }),
+    formatTeamNames(teams, locale),
+  );
 }
 
 /** One alert for a goal or its annulment; null when no team has the scorer as a starter. */
@@ -80,9 +80,14 @@ export function buildGoalNotification(input: GoalNotificationInput): GoalNotific
 
   const { formatGoalTitle, formatAnnulledTitle } = GOAL_MESSAGES[locale];
   const formatTitle = event.type === 'goal' ? formatGoalTitle : formatAnnulledTitle;
+  const lines = [
+    formatPointsLine(input, teams, 'captain'),
+    formatPointsLine(input, teams, 'starter'),
+    formatMatchState(event),
+  ];
   return {
     title: formatTitle(truncateName(event.playerName)),
-    body: formatBody({ ...input, teams }),
+    body: lines.filter(Boolean).join('\n'),
     collapseId: buildGoalCollapseId(event),
     teamId: firstTeam.teamId,
   };

@@ -1,9 +1,9 @@
 import { chunk, countBy, uniq } from 'es-toolkit';
 import * as z from 'zod';
 import type { Services } from '../../../createServices';
-import { fetchBytes } from '../../../shared/fetchBytes';
 import { buildRelayEntries, type AlertContext, type DeviceAlert, type RelayEntry } from './entries';
 import { listFailures, relayLogSchema, type PushFailure } from './failures';
+import { postJson } from './postJson';
 
 const MAX_ENTRY_COUNT_PER_REQUEST = 100;
 /** Below the database's timeout for an idle transaction, since the job's stays open meanwhile. */
@@ -42,28 +42,15 @@ export function createRelayClient(
   { config, logger }: Pick<Services, 'config' | 'logger'>,
 ): RelayClient {
   const { iosBundleId, pushRelayToken } = config;
-  const headers = {
-    'Content-Type': 'application/json',
-    ...(pushRelayToken && { Authorization: `Bearer ${pushRelayToken}` }),
-  };
-
-  async function postEntries(entries: RelayEntry[]): Promise<z.infer<typeof relayResponseSchema>> {
-    const { status, bytes } = await fetchBytes(`${relayUrl}/api/push`, {
-      method: 'POST',
-      headers,
-      // fetch validates a string body character by character, which a buffer avoids.
-      body: Buffer.from(JSON.stringify({ notifications: entries })),
-      signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),
-    });
-    if (status !== 200) throw new Error(`relay status must be 200, received ${status}`);
-    return relayResponseSchema.parse(JSON.parse(bytes.toString()));
-  }
+  const pushUrl = new URL(`${relayUrl}/api/push`);
+  const requestOptions = { bearerToken: pushRelayToken, timeoutMs: RELAY_TIMEOUT_MS };
 
   async function sendEntries(entries: RelayEntry[]): Promise<PushFailure[]> {
     const tokens = entries.flatMap((entry) => entry.tokens);
     const tokenCount = tokens.length;
     try {
-      const { counts = tokenCount, logs } = await postEntries(entries);
+      const response = await postJson(pushUrl, { notifications: entries }, requestOptions);
+      const { counts = tokenCount, logs } = relayResponseSchema.parse(response);
       if (counts < tokenCount) {
         logger.warn({ tokenCount, counts }, 'relay dropped alerts of a disabled platform');
       }
