@@ -79,7 +79,7 @@ export function LeagueCard({ league, omitsLiveRound = false }: LeagueCardProps):
           fallback={<IconTile isRound icon="trophy" tone="accent" size={IMAGE_SIZE_DP} />}
         />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-          <View className="min-w-[50%] flex-1">
+          <View className="min-w-24 flex-1">
             <Text variant="rowTitle" numberOfLines={2}>
               {league.name}
             </Text>

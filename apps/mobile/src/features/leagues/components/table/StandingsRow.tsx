@@ -31,6 +31,31 @@ function DetailCell({ isLive, status, playedCount, valueChange }: RowProps): Rea
   return <Text variant="caption" color="textSecondary">{`${playedCount}/${STARTER_COUNT}`}</Text>;
 }
 
+function TeamCell({ isNarrow, ...row }: RowProps & { isNarrow: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { team, isOwnTeam } = row;
+  return (
+    <View className={isNarrow ? 'min-w-24 flex-1' : 'flex-1'}>
+      <Text variant="rowTitle" numberOfLines={isNarrow ? 2 : 1}>
+        {team.name}
+      </Text>
+      <View className="flex-row items-center gap-1">
+        <Text variant="caption" color="textSecondary" numberOfLines={1} className="shrink">
+          {team.ownerNickname}
+        </Text>
+        {isOwnTeam && !isNarrow && (
+          <Text variant="caption" weight="bold" color="accentText">{`· ${t('common.you')}`}</Text>
+        )}
+        {isNarrow && (
+          <View className="ml-auto">
+            <DetailCell {...row} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
 function TotalCell({
   filter,
   points,
@@ -65,7 +90,6 @@ function TotalCell({
 }
 
 const MemoizedRow = memo(function Row(row: RowProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
   const { teamId, team, isOwnTeam } = row;
@@ -79,26 +103,12 @@ const MemoizedRow = memo(function Row(row: RowProps): ReactElement {
     >
       <PositionCell {...row} />
       <TeamShield url={team.shieldUrl} size={30} />
-      <View className="flex-1">
-        <Text variant="rowTitle" numberOfLines={isNarrow ? 2 : 1}>
-          {team.name}
-        </Text>
-        <View className="flex-row items-center gap-1">
-          <Text variant="caption" color="textSecondary" numberOfLines={1} className="shrink">
-            {team.ownerNickname}
-          </Text>
-          {isOwnTeam && !isNarrow && (
-            <Text variant="caption" weight="bold" color="accentText">{`· ${t('common.you')}`}</Text>
-          )}
-          {isNarrow && (
-            <View className="ml-auto">
-              <DetailCell {...row} />
-            </View>
-          )}
-        </View>
+      {/* With a large font, the total wraps below the name. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+        <TeamCell {...row} isNarrow={isNarrow} />
+        {!isNarrow && <DetailCell {...row} />}
+        <TotalCell {...row} />
       </View>
-      {!isNarrow && <DetailCell {...row} />}
-      <TotalCell {...row} />
     </Touchable>
   );
 });
