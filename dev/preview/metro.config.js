@@ -8,5 +8,6 @@ config.watchFolders.push(path.join(__dirname, '../stand-ins'));
 
 module.exports = withNativeWind(config, {
   input: require.resolve('@parciometro/mobile/global.css'),
+  configPath: require.resolve('./tailwind.config'),
   inlineRem: 16,
 });

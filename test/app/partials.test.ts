@@ -7,6 +7,7 @@ import {
 } from '@parciometro/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import * as rowLabelModule from '@/features/partials/hooks/usePartialsRowLabel';
 import { groupSaved, guestTeamMarked } from '@/state';
@@ -121,6 +122,16 @@ describe('rows', () => {
     await user.press(screen.getByText('Office · 1'));
 
     expect(listRowLabels(TEAM_ROW)).toEqual(['Team 2, 4.0 points, 1 of 12 played']);
+  });
+
+  test('removes a team once its row is swiped open', async () => {
+    await renderApp({ server: createServer(), followedTeams: [buildTeam({ teamId: 1 })] });
+
+    fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpenStartDrag');
+    fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpen');
+
+    expect(listRowLabels(TEAM_ROW)).toEqual([]);
+    expect(screen.getByText('Team 1 removed from Partials')).toBeOnTheScreen();
   });
 
   test('removes a team through the screen-reader action, and restores it on undo', async () => {

@@ -28,7 +28,7 @@ export const scenes: Scene[] = [
     run: async ({ page, t, capture, waitForText }) => {
       await waitForText(t('common.noLineup'));
       await page.context().setOffline(true);
-      await waitForText(t('common.offline'));
+      await waitForText(t('common.stalenessCauses.offline'));
       await capture('offline');
     },
   },

@@ -12,7 +12,6 @@ interface CardListProps<Item> {
   data: readonly Item[];
   renderRow: (item: Item, index: number) => ReactNode;
   getKey: (item: Item) => string;
-  getRowType?: (item: Item) => string;
   header?: ReactNode;
   /** A table header, drawn inside the card above the first row. */
   cardHeader?: ReactNode;
@@ -27,7 +26,6 @@ export function CardList<Item>({
   data,
   renderRow,
   getKey,
-  getRowType,
   header,
   cardHeader,
   footer,
@@ -60,7 +58,6 @@ export function CardList<Item>({
         extraData={data}
         renderItem={renderItem}
         keyExtractor={getKey}
-        getItemType={getRowType}
         CellRendererComponent={animatesReorder ? ReorderingCell : undefined}
         maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         keyboardDismissMode="on-drag"

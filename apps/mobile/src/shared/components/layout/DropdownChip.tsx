@@ -19,6 +19,8 @@ const ANCHOR_STYLE: ViewStyle = {
   overflow: 'hidden',
 };
 const ANCHOR_TEXT_PROPS = { 'aria-hidden': true };
+/** Seven and a half items: the half shows that the menu scrolls. */
+const MENU_MAX_HEIGHT_DP = 364;
 const MENU_STYLE: ViewStyle = {
   left: 0,
   width: 'auto',
@@ -80,6 +82,7 @@ export function DropdownChip<Value extends OptionValue>({
         onChange={(option: SelectOption<Value>) => onChange(option.value)}
         renderItem={renderMenuItem}
         placeholder=""
+        maxHeight={MENU_MAX_HEIGHT_DP}
         autoScroll={false}
         inverted={false}
         activeColor={colors.accentSubtle}

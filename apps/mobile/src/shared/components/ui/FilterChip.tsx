@@ -10,27 +10,23 @@ const HIT_SLOP = { top: 7, bottom: 7, left: 4, right: 4 };
 interface FilterChipProps {
   label: string;
   onPress: () => void;
-  onLongPress?: () => void;
   isSelected?: boolean;
   isDisabled?: boolean;
   count?: number;
   icon?: IconName;
   hasCaret?: boolean;
   accessibilityLabel?: string;
-  accessibilityHint?: string;
 }
 
 export function FilterChip({
   label,
   onPress,
-  onLongPress,
   isSelected = false,
   isDisabled = false,
   count,
   icon,
   hasCaret = false,
   accessibilityLabel,
-  accessibilityHint,
 }: FilterChipProps): ReactElement {
   const text = count === undefined ? label : `${label} · ${count}`;
   const unselectedColor = isDisabled ? 'outline' : 'textSecondary';
@@ -38,11 +34,9 @@ export function FilterChip({
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel ?? text}
-      accessibilityHint={accessibilityHint}
       aria-selected={isSelected}
       disabled={isDisabled}
       hitSlop={HIT_SLOP}
-      onLongPress={onLongPress}
       onPress={() => {
         playHaptic('selection');
         onPress();

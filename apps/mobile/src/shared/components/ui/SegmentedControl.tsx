@@ -6,7 +6,6 @@ import type { OptionValue, SelectionProps } from './selection';
 
 interface SegmentedControlProps<Value> extends SelectionProps<Value> {
   accessibilityLabel: string;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value extends OptionValue>({
@@ -14,7 +13,6 @@ export function SegmentedControl<Value extends OptionValue>({
   options,
   value,
   onChange,
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View
@@ -27,7 +25,6 @@ export function SegmentedControl<Value extends OptionValue>({
           key={option.label}
           role="radio"
           label={option.label}
-          isDisabled={isDisabled}
           isSelected={option.value === value}
           onSelect={() => onChange(option.value)}
           className={`min-h-8 rounded-lg ${option.value === value ? 'bg-surfaceRaised' : 'bg-background'}`}

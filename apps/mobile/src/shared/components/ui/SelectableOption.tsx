@@ -10,7 +10,6 @@ interface SelectableOptionProps {
   role: 'tab' | 'radio';
   label: string;
   isSelected: boolean;
-  isDisabled?: boolean;
   onSelect: () => void;
   className: string;
 }
@@ -19,7 +18,6 @@ export function SelectableOption({
   role,
   label,
   isSelected,
-  isDisabled = false,
   onSelect,
   className,
 }: SelectableOptionProps): ReactElement {
@@ -30,7 +28,6 @@ export function SelectableOption({
       accessibilityLabel={label}
       aria-selected={isTab ? isSelected : undefined}
       aria-checked={isTab ? undefined : isSelected}
-      disabled={isDisabled}
       hitSlop={HIT_SLOP}
       onPress={() => {
         playHaptic('selection');
@@ -42,7 +39,7 @@ export function SelectableOption({
         isFitted
         variant={isTab ? 'body' : 'label'}
         weight={isSelected ? 'bold' : 'semibold'}
-        color={isSelected && !isDisabled ? 'accentText' : 'textSecondary'}
+        color={isSelected ? 'accentText' : 'textSecondary'}
       >
         {label}
       </Text>
