@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
-import { expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { gameLeaguePageSchema } from '../../game/account/leagueMappers';
+import { ApiError } from '../../shared/apiError';
 import { createLeagueLoader } from './leagueLoader';
 
 function createLoader(teamCount: number, listTeamIds: (page: number) => number[]) {
@@ -55,4 +56,35 @@ test('does not cache a failed page', async () => {
 
   await expect(loadPage(1)).rejects.toThrow('HTTP status 500');
   expect((await loadPage(1)).members).toHaveLength(10);
+});
+
+describe('after the cached page has expired', () => {
+  afterEach(() => {
+    vi.useRealTimers();
+    vi.restoreAllMocks();
+  });
+
+  async function reloadWithError(error: ApiError) {
+    // lru-cache reads performance.now() and keeps the value until a timer clears it.
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    const clock = vi.spyOn(performance, 'now').mockReturnValue(1_000);
+    const { loadPage, fetchLeaguePage } = createPagedLoader(10, 20);
+    await loadPage(1);
+    clock.mockReturnValue(62_000);
+    vi.runAllTimers();
+    fetchLeaguePage.mockRejectedValueOnce(error);
+    return loadPage(1);
+  }
+
+  test('serves it while the game is unavailable', async () => {
+    const { members } = await reloadWithError(new ApiError('game_unavailable', 'timeout'));
+
+    expect(members).toHaveLength(10);
+  });
+
+  test('does not serve it once the game refuses the league', async () => {
+    const error = new ApiError('league_forbidden', 'HTTP 403');
+
+    await expect(reloadWithError(error)).rejects.toBe(error);
+  });
 });

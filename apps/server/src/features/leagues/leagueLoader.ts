@@ -3,6 +3,7 @@ import { differenceBy, range, uniqBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { AccountClient, LeaguePageQuery } from '../../game/account/accountClient';
 import type { LeagueMember, LeaguePage } from '../../game/account/leagueMappers';
+import { hasErrorCode } from '../../shared/apiError';
 import type { AccountSession } from '../auth/sessionMiddleware';
 import type { LiveRound } from '../scores/liveRound';
 
@@ -45,8 +46,14 @@ export function createLeagueLoader(
     max: MAX_CACHED_PAGE_COUNT,
     ttl: CACHE_TTL_MS,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _staleValue, { context: [session, query] }) =>
-      session.callGame((caller) => accountClient.fetchLeaguePage(query, caller), 'interactive'),
+    fetchMethod: (_key, stalePage, { context: [session, query] }) =>
+      session
+        .callGame((caller) => accountClient.fetchLeaguePage(query, caller), 'interactive')
+        .catch((error: unknown) => {
+          // The key names the last final round, so a stale page still has the right totals.
+          if (stalePage && hasErrorCode(error, 'game_unavailable')) return stalePage;
+          throw error;
+        }),
   });
 
   function loadPage(session: AccountSession, query: LeaguePageQuery): Promise<LeaguePage> {

@@ -50,17 +50,20 @@ function buildComputedRows(teamCount: number, overrides: object) {
   });
 }
 
-test('puts a team that gained 3 positions to 2nd in 5th before', () => {
+test('derives previousPosition 5 from position 2 and a positionChange of 3', () => {
   const rows = buildRows([buildMember(1, { position: 2, positionChange: 3 })]);
 
   expect(rows).toMatchObject([{ position: 2, previousPosition: 5 }]);
 });
 
-test.each([null, -4])('gives no previous position to a 4th place with a change of %s', (change) => {
-  const rows = buildRows([buildMember(1, { position: 4, positionChange: change })]);
+test.each([null, -4])(
+  'gives position 4 no previousPosition for a positionChange of %s',
+  (change) => {
+    const rows = buildRows([buildMember(1, { position: 4, positionChange: change })]);
 
-  expect(rows).toMatchObject([{ previousPosition: null }]);
-});
+    expect(rows).toMatchObject([{ previousPosition: null }]);
+  },
+);
 
 test("orders rows by the game's positions, unranked teams last", () => {
   const rows = buildRows([
