@@ -1,4 +1,6 @@
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { Hono } from 'hono';
+import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { serveApp } from '../../../dev/listen';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { startTestServer, type TestServer } from '../../support/server';
 import { postLogin, postWebLogin, signInWithPassword, signInWithTokens } from './signIn';
@@ -182,6 +184,20 @@ describe('sessions', () => {
 });
 
 describe('secrets', () => {
+  test('does not send the password to the target of a redirect', async () => {
+    const redirector = await serveApp(
+      new Hono().post('/', (context) => context.redirect(server.environment.GAME_LOGIN_URL, 307)),
+    );
+    onTestFinished(redirector.stop);
+    const replica = await server.startReplica({ GAME_LOGIN_URL: redirector.url });
+    server.simulator.clearRequests();
+
+    const { status } = await postLogin(replica, TEST_LOGINS.password);
+
+    expect(status).toBe(502);
+    expect(server.simulator.countRequests('/api/authentication')).toBe(0);
+  });
+
   test('stores no token in clear', async () => {
     const tokens = server.simulator.issueTokens(1);
     const { body: session } = await postWebLogin(server, tokens);
