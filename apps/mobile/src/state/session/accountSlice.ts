@@ -5,7 +5,7 @@ import type { RootState } from '../store';
 import { signedIn, signedOut } from './sessionActions';
 
 const accountSchema = sessionSchema.omit({ token: true });
-export type Account = z.infer<typeof accountSchema>;
+type Account = z.infer<typeof accountSchema>;
 
 export const accountStateSchema = z.object({
   account: accountSchema.nullable(),

@@ -1,4 +1,4 @@
-export { emailStored, selectAccount, selectAccountEmail, type Account } from './accountSlice';
+export { emailStored, selectAccount, selectAccountEmail } from './accountSlice';
 export { sessionExpired } from './sessionActions';
 export * from './sessionThunks';
 export { selectIsSessionExpired, selectIsSignedIn } from './tokenSlice';
