@@ -1,4 +1,6 @@
+import { Hono } from 'hono';
 import { expect, test } from 'vitest';
+import { serveApp } from '../../../dev/listen';
 import { TEAM_IDS } from '../../../dev/simulator';
 import { advanceClock } from '../../support/server';
 import { startPushFixture } from './pushFixture';
@@ -170,4 +172,15 @@ test('an alert expires 10 minutes after its goal', async () => {
   advanceClock(10);
 
   expect(await push.listAlertsAfterRecovery()).toEqual([]);
+});
+
+test('a pending retry counts in the backlog metric', async () => {
+  const { server } = await startWithPendingRetry();
+  const { url, stop: releasePort } = await serveApp(new Hono());
+  await releasePort();
+  await server.startReplica({ METRICS_PORT: new URL(url).port });
+
+  const response = await fetch(`${url}/metrics`);
+
+  expect(await response.text()).toContain('parciometro_push_backlog_jobs 1');
 });
