@@ -9,9 +9,10 @@ export interface Variant {
   colorScheme: (typeof COLOR_SCHEMES)[number];
   locale: Locale;
   width: number;
+  fontScale: number;
 }
 
-/** Parses `[feature...] [--scene name] [--width 320] [--locale en] [--theme dark]`. */
+/** Parses `[feature...] [--scene name] [--width 320] [--font-scale 2] [--locale en] [--theme dark]`. */
 export function parseOptions(allFeatures: string[]) {
   const stringOption = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
@@ -19,6 +20,7 @@ export function parseOptions(allFeatures: string[]) {
     options: {
       scene: stringOption,
       width: stringOption,
+      'font-scale': stringOption,
       locale: stringOption,
       theme: stringOption,
     },
@@ -28,6 +30,7 @@ export function parseOptions(allFeatures: string[]) {
       features: z.array(z.enum(allFeatures)),
       scene: z.string().optional(),
       width: z.coerce.number().int().positive().default(PHONE_VIEWPORT.width),
+      'font-scale': z.coerce.number().positive().default(1),
       locale: z.enum(['pt-BR', 'en']).default('pt-BR'),
       theme: z.enum(COLOR_SCHEMES).optional(),
     })
@@ -35,11 +38,16 @@ export function parseOptions(allFeatures: string[]) {
   if (!result.success) {
     throw new Error(z.prettifyError(result.error));
   }
-  const { features, scene, width, locale, theme } = result.data;
+  const { features, scene, width, 'font-scale': fontScale, locale, theme } = result.data;
   const colorSchemes = theme ? [theme] : COLOR_SCHEMES;
   return {
     features: features.length > 0 ? features : allFeatures,
     sceneName: scene,
-    variants: colorSchemes.map((colorScheme): Variant => ({ colorScheme, locale, width })),
+    variants: colorSchemes.map((colorScheme): Variant => ({
+      colorScheme,
+      locale,
+      width,
+      fontScale,
+    })),
   };
 }

@@ -22,8 +22,9 @@ async function loadScenes(feature: string, sceneName: string | undefined): Promi
 }
 
 async function captureFeature(feature: string, scenes: Scene[], variant: Variant): Promise<void> {
-  const { colorScheme, locale, width } = variant;
-  const directory = join(OUTPUT_DIRECTORY, `${feature}-${colorScheme}-${locale}-${width}`);
+  const { colorScheme, locale, width, fontScale } = variant;
+  const size = fontScale === 1 ? width : `${width}-font${fontScale}`;
+  const directory = join(OUTPUT_DIRECTORY, `${feature}-${colorScheme}-${locale}-${size}`);
   await rm(directory, { recursive: true, force: true });
   await mkdir(directory, { recursive: true });
   const screenshots: Screenshot[] = [];

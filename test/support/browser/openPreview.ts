@@ -15,6 +15,7 @@ interface PreviewOptions extends UserDataOptions {
   colorScheme?: 'light' | 'dark';
   locale?: Locale;
   width?: number;
+  fontScale?: number;
 }
 
 export type Preview = Awaited<ReturnType<typeof openPreview>>;
@@ -53,6 +54,7 @@ export async function openPreview(stack: Stack, options: PreviewOptions = {}) {
   const { colorScheme = 'dark', locale = 'pt-BR', width = PHONE_VIEWPORT.width } = options;
   const url = new URL(stack.previewUrl);
   url.searchParams.set('api', stack.apiUrl);
+  if (options.fontScale) url.searchParams.set('fontScale', String(options.fontScale));
   const page = await stack.browser.newPage({
     colorScheme,
     locale,
