@@ -30,6 +30,18 @@ test('picks the best pair within the balance, not the best single player', async
   expect(await findAddedIds(draftWithoutKeeperAndCoach, context)).toEqual([32, 33]);
 });
 
+test('picks the cheaper of two pairs with the same total average', async () => {
+  const context = buildLineupContext({
+    budget: 65,
+    players: [
+      { playerId: 31, position: 'GK', price: 9, averagePoints: 7 },
+      { playerId: 32, position: 'COACH', price: 10, averagePoints: 7 },
+    ],
+  });
+
+  expect(await findAddedIds(draftWithoutKeeperAndCoach, context)).toEqual([31, 12]);
+});
+
 test('skips a player who is not probable', async () => {
   const context = buildLineupContext({
     players: [{ playerId: 1, averagePoints: 20, availability: 'doubtful' }],
