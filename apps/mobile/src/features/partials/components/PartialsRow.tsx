@@ -1,6 +1,5 @@
 import type { Team } from '@parciometro/domain';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TeamShield, Text } from '@/shared/components';
@@ -9,6 +8,7 @@ import { useFormatters } from '@/shared/i18n';
 
 import { usePartialsRowLabel } from '../hooks/usePartialsRowLabel';
 import type { PartialsRowData, PointsKind } from '../hooks/usePartialsRows';
+import { OwnerCaption } from './OwnerCaption';
 import { PointsAnnotation } from './PointsAnnotation';
 import { RemovableRow } from './RemovableRow';
 import { RowStatus } from './RowStatus';
@@ -31,7 +31,6 @@ export const PartialsRow = memo(function PartialsRow({
   onRetry,
   ...row
 }: PartialsRowProps): ReactElement {
-  const { t } = useTranslation();
   const { formatNumber, formatPoints } = useFormatters();
   const isNarrow = useIsNarrowLayout();
   const accessibilityLabel = usePartialsRowLabel(row, pointsKind, isOwnTeam);
@@ -72,19 +71,7 @@ export const PartialsRow = memo(function PartialsRow({
           </Text>
         </View>
         <View className="flex-row flex-wrap items-center justify-end gap-x-1.5">
-          <View className="min-h-[18px] min-w-10 flex-1 flex-row items-center">
-            <Text variant="caption" color="textSecondary" numberOfLines={1} className="shrink">
-              {team.ownerNickname}
-            </Text>
-            {isOwnTeam && (
-              <Text
-                variant="caption"
-                weight="bold"
-                color="accentText"
-                className="shrink-0"
-              >{` · ${t('common.you')}`}</Text>
-            )}
-          </View>
+          <OwnerCaption nickname={team.ownerNickname} isOwnTeam={isOwnTeam} isNarrow={isNarrow} />
           {isNarrow && annotation}
           <RowStatus row={row} isFinal={pointsKind === 'final'} />
         </View>
