@@ -6,6 +6,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
+          isolate: false,
           include: ['{packages,apps/server,dev,test/fake-server}/**/*.test.ts'],
           setupFiles: ['test/support/seedPropertyTests.ts'],
           testTimeout: 30_000,
@@ -14,6 +15,11 @@ export default defineConfig({
       {
         test: {
           name: 'server',
+          isolate: false,
+          // These tests mostly wait for PostgreSQL and timers, so they overlap even on 2 cores.
+          maxWorkers: 3,
+          sequence: { groupOrder: 1 },
+          globalSetup: ['test/support/server/buildServer.ts'],
           include: ['test/server/**/*.test.ts'],
           setupFiles: ['test/support/seedPropertyTests.ts'],
           testTimeout: 60_000,
