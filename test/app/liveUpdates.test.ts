@@ -1,4 +1,6 @@
 import { buildMarketStatus, buildScore, buildTeam, buildTeamRound } from '@parciometro/builders';
+import { marketStatusSchema } from '@parciometro/domain';
+import { refresh as refreshNetInfo } from '@react-native-community/netinfo';
 import {
   refreshLiveData,
   selectIsStreamConnected,
@@ -88,6 +90,16 @@ describe('poll', () => {
     expect(countPolls(server)).toBe(2);
   });
 
+  test('reads the network state again on return to the foreground', async () => {
+    await renderApp({ isOnline: false });
+    await setAppState('background');
+    refreshNetInfo.mockClear();
+
+    await setAppState('active');
+
+    expect(refreshNetInfo).toHaveBeenCalledTimes(1);
+  });
+
   test('runs when the phone comes back online', async () => {
     const { server } = await renderApp({ isOnline: false });
 
@@ -118,6 +130,46 @@ describe('poll', () => {
       cause: 'unreachable',
       lastUpdatedAt: '2026-08-23T20:22:00.000Z',
     });
+  });
+
+  test('ignores the timeout of a request that a later refresh has superseded', async () => {
+    const { server, store } = await renderApp();
+    server.setFault('/scores/live', { delayMs: 11_000 });
+    await advanceTime(MINUTE_MS);
+    server.setFault('/scores/live', null);
+
+    await setOnline(false);
+    await setOnline(true);
+    await advanceTime(10_000);
+
+    expect(selectStaleness(store.getState())).toBeNull();
+  });
+
+  test('keeps the scores when the snapshot is a round ahead of the market status', async () => {
+    const server = createFakeServer({
+      market: buildMarketStatus({ status: 'maintenance' }),
+      scores: [buildScore({ points: 8 })],
+    });
+    const { store } = await renderApp({ server });
+    server.route('GET /market', marketStatusSchema, () => selectMarket(store.getState()));
+    server.update({ market: OPEN_MARKET, scores: [] });
+
+    await advanceTime(5 * MINUTE_MS);
+
+    expect([countPolls(server), getStoredPoints(store)]).toEqual([2, 8]);
+  });
+
+  test('runs with the market open until the server reaches the game again', async () => {
+    const server = createFakeServer({
+      market: OPEN_MARKET,
+      staleSince: '2026-08-23T20:10:00.000Z',
+    });
+    const { store } = await renderApp({ server });
+
+    server.update({ staleSince: null });
+    await advanceTime(MINUTE_MS);
+
+    expect(selectStaleness(store.getState())).toBeNull();
   });
 
   test("reports the server's staleSince as the last update", async () => {

@@ -1,6 +1,8 @@
 import {
+  addListener,
   configureStore,
   createListenerMiddleware,
+  isAnyOf,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -54,6 +56,13 @@ function createAppStore(services: Services) {
 function createStoreHandle(services: Services): StoreHandle {
   const store = createAppStore(services);
   const persistor = persistStore(store);
+  // Cache writes are throttled, so a crash would restore the previous account's or round's data.
+  store.dispatch(
+    addListener({
+      matcher: isAnyOf(api.util.resetApiState, api.util.invalidateTags),
+      effect: () => void persistor.flush(),
+    }),
+  );
   const rehydration = new Promise<void>((resolve) => {
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
   });

@@ -76,4 +76,6 @@ export const selectIsOnline = (state: RootState): boolean => state.connection.is
 export const selectIsInForeground = (state: RootState): boolean => state.connection.isInForeground;
 export const selectIsStreamConnected = (state: RootState): boolean =>
   state.connection.isStreamConnected;
+export const selectLastAttemptAtMs = (state: RootState): number | null =>
+  state.connection.lastAttemptAtMs;
 export const selectRefreshError = (state: RootState): ApiError | null => state.connection.error;

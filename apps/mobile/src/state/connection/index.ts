@@ -5,5 +5,5 @@ export {
   streamConnected,
 } from './connectionSlice';
 export { selectNextPollAt } from './pollSchedule';
-export { selectLastUpdatedAt, selectStaleness } from './staleness';
+export { selectIsLive, selectLastUpdatedAt, selectStaleness } from './staleness';
 export { useDeviceStatus } from './useDeviceStatus';

@@ -1,4 +1,4 @@
-import { selectMarket } from '../live/liveSlice';
+import { selectMarket, selectSnapshot } from '../live/liveSlice';
 import type { RootState } from '../store';
 
 const POLL_INTERVAL_MS = 60_000;
@@ -15,12 +15,9 @@ export function selectNextPollAt(state: RootState): number | null {
   if (error?.code === 'maintenance' || market?.status === 'maintenance') {
     return lastAttemptAtMs + MAINTENANCE_PAUSE_MS;
   }
-  if (error === null && market?.status === 'seasonOver') return null;
-  if (
-    error === null &&
-    market?.status === 'open' &&
-    Date.parse(market.closesAt) > lastAttemptAtMs
-  ) {
+  const isCurrent = error === null && !selectSnapshot(state)?.staleSince;
+  if (isCurrent && market?.status === 'seasonOver') return null;
+  if (isCurrent && market?.status === 'open' && Date.parse(market.closesAt) > lastAttemptAtMs) {
     return Math.min(Date.parse(market.closesAt), lastAttemptAtMs + MAX_POLL_DELAY_MS);
   }
   return lastAttemptAtMs + POLL_INTERVAL_MS;

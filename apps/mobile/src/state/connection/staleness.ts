@@ -34,3 +34,10 @@ export const selectStaleness = createSelector(
   [selectStalenessCause, selectLastUpdatedAt],
   (cause, lastUpdatedAt): Staleness | null => cause && { cause, lastUpdatedAt },
 );
+
+/** Whether a match that counts is in play, and the stored scores are current. */
+export function selectIsLive(state: RootState): boolean {
+  const { market, snapshot } = state.live.cache;
+  if (market?.status !== 'closed' || selectStalenessCause(state) !== null) return false;
+  return snapshot?.matches.some(({ isValid, status }) => isValid && status === 'inPlay') ?? false;
+}

@@ -1,88 +1,54 @@
-import { buildSnapshotEtag } from '@parciometro/contract';
-import {
-  liveSnapshotSchema,
-  marketStatusSchema,
-  type LiveSnapshot,
-  type MarketStatus,
-} from '@parciometro/domain';
+import type { MarketStatus } from '@parciometro/domain';
 import { toApiError } from '@/shared/api/apiError';
 import { api } from '../api/api';
-import { requestJson } from '../api/requestJson';
-import { refreshFailed } from '../connection/connectionSlice';
+import { refreshFailed, selectLastAttemptAtMs } from '../connection/connectionSlice';
 import type { AppThunk } from '../store';
-import { liveDataReceived, selectMarket, selectSnapshot, type LiveData } from './liveSlice';
-
-export function fetchMarket(): AppThunk<Promise<MarketStatus>> {
-  return async (dispatch) =>
-    marketStatusSchema.parse(await dispatch(requestJson({ path: '/market' })));
-}
-
-/** Resolves to null when the stored snapshot is current. */
-function fetchSnapshot(): AppThunk<Promise<LiveSnapshot | null>> {
-  return async (dispatch, getState) => {
-    const storedSnapshot = selectSnapshot(getState());
-    const headers = storedSnapshot
-      ? { 'If-None-Match': buildSnapshotEtag(storedSnapshot) }
-      : undefined;
-    return liveSnapshotSchema
-      .nullable()
-      .parse(await dispatch(requestJson({ path: '/scores/live', headers })));
-  };
-}
-
-function isSameMarket(snapshot: LiveSnapshot, market: MarketStatus): boolean {
-  return (
-    snapshot.season === market.season &&
-    snapshot.round === market.round &&
-    snapshot.marketStatus === market.status
-  );
-}
-
-/** During a round this is one request: the snapshot says when the market status has changed. */
-function fetchLiveData(): AppThunk<Promise<LiveData>> {
-  return async (dispatch, getState) => {
-    const storedMarket = selectMarket(getState());
-    if (storedMarket?.status !== 'closed') {
-      const [market, snapshot] = await Promise.all([
-        dispatch(fetchMarket()),
-        dispatch(fetchSnapshot()),
-      ]);
-      return { market, snapshot };
-    }
-    const snapshot = await dispatch(fetchSnapshot());
-    const currentSnapshot = snapshot ?? selectSnapshot(getState());
-    const isMarketCurrent = currentSnapshot !== null && isSameMarket(currentSnapshot, storedMarket);
-    return { market: isMarketCurrent ? null : await dispatch(fetchMarket()), snapshot };
-  };
-}
+import { fetchLiveData, isSameRound } from './fetchLiveData';
+import { liveDataReceived, selectMarket, type LiveData } from './liveSlice';
 
 function invalidateResponses(previous: MarketStatus, market: MarketStatus): AppThunk {
   return (dispatch) => {
+    // Invalidation deletes unused responses, and in maintenance the game cannot serve them again.
+    const hasNewStatus = market.status !== previous.status && market.status !== 'maintenance';
     if (market.season !== previous.season || market.round < previous.round) {
       dispatch(api.util.resetApiState());
-    } else if (market.round !== previous.round || market.status !== previous.status) {
+    } else if (market.round !== previous.round || hasNewStatus) {
       dispatch(api.util.invalidateTags(['Round']));
     }
   };
 }
 
 /**
- * Stores the market status and the snapshot in one action, so that the empty snapshot of a
- * reopened market never meets the previous round's lineups. A failure is stored, not thrown.
+ * Stores a snapshot only with the market status of its round, and both in one action, so that the
+ * empty snapshot of a reopened market never replaces the scores of the round on screen.
  */
+function storeLiveData({ market: fetchedMarket, snapshot }: LiveData): AppThunk {
+  return (dispatch, getState) => {
+    const previous = selectMarket(getState());
+    const isMarketLate =
+      fetchedMarket &&
+      previous &&
+      Date.parse(fetchedMarket.fetchedAt) < Date.parse(previous.fetchedAt);
+    const market = isMarketLate ? previous : (fetchedMarket ?? previous);
+    dispatch(
+      liveDataReceived({
+        market: fetchedMarket && market,
+        snapshot: snapshot && market && isSameRound(snapshot, market) ? snapshot : null,
+        receivedAt: new Date().toISOString(),
+      }),
+    );
+    if (previous && market) dispatch(invalidateResponses(previous, market));
+  };
+}
+
+/** Never rejects. A failure is stored, unless another refresh has superseded this one. */
 export function refreshLiveData(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    const previousAttemptAtMs = selectLastAttemptAtMs(getState());
     try {
-      const { market, snapshot } = await dispatch(fetchLiveData());
-      const previous = selectMarket(getState());
-      const isMarketLate =
-        market && previous && Date.parse(market.fetchedAt) < Date.parse(previous.fetchedAt);
-      const currentMarket = isMarketLate ? previous : market;
-      dispatch(
-        liveDataReceived({ market: currentMarket, snapshot, receivedAt: new Date().toISOString() }),
-      );
-      if (previous && currentMarket) dispatch(invalidateResponses(previous, currentMarket));
+      dispatch(storeLiveData(await dispatch(fetchLiveData())));
     } catch (error) {
+      if (selectLastAttemptAtMs(getState()) !== previousAttemptAtMs) return;
       dispatch(refreshFailed({ error: toApiError(error), atMs: Date.now() }));
     }
   };

@@ -6,7 +6,7 @@ export const notificationsStateSchema = z.object({
   /** Null while the server holds no registration of this phone. */
   installationId: z.uuid().nullable(),
   /** Whether goals can reach the closed app; null while unknown. */
-  isPushEnabled: z.boolean().nullable().default(null),
+  isPushEnabled: z.boolean().nullable(),
 });
 
 const initialState: z.infer<typeof notificationsStateSchema> = {

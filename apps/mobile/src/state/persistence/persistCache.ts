@@ -12,12 +12,12 @@ import { parsePersistedText } from './parsePersistedText';
 /** Pending writes are also flushed when the app leaves the foreground. */
 const CACHE_WRITE_INTERVAL_MS = 30_000;
 
-interface CacheOptions {
+interface CacheOptions<State> {
   name: string;
   /** Its fields are the ones that are persisted. */
   schema: z.ZodObject;
   /** Reduces the state before it is written, to keep the key under 1 MB. */
-  transforms: PersistConfig<unknown>['transforms'];
+  transforms: PersistConfig<State>['transforms'];
 }
 
 /** A cache that cannot be read or fails `schema` starts empty, so it needs no migrations. */
@@ -25,7 +25,7 @@ export function createCacheConfig<State>({
   name,
   schema,
   transforms,
-}: CacheOptions): PersistConfig<State> {
+}: CacheOptions<State>): PersistConfig<State> {
   const storageKey = `cache:${name}`;
 
   async function getStoredState(): Promise<PersistedState> {

@@ -8,13 +8,16 @@ import type { StorageFailure } from './storageFailureSlice';
 /** A change of any user data schema needs a new version, and a migration from the previous one. */
 const USER_DATA_VERSION = 1;
 
+const WRITE_RETRY_DELAY_MS = 10_000;
+
 const envelopeSchema = z.object({
   _persist: z.object({ version: z.literal(USER_DATA_VERSION), rehydrated: z.boolean() }),
 });
 
 /**
  * Persists a slice under its own key. Stored text is never lost: text that fails to parse is first
- * copied to another key, and a key that could not be read is not written until the next launch.
+ * copied to another key, a key that could not be read is not written until the next launch, and a
+ * failed write is repeated.
  */
 export function persistUserData<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
@@ -23,6 +26,7 @@ export function persistUserData<State extends object>(
 ): ReturnType<typeof persistReducer<State>> {
   const storageKey = `userData:${slice.name}`;
   let isWritable = false;
+  let latestText: string | null = null;
 
   async function readState(): Promise<PersistedState> {
     const text = await AsyncStorage.getItem(storageKey);
@@ -49,7 +53,16 @@ export function persistUserData<State extends object>(
   }
 
   async function setItem(key: string, text: string): Promise<void> {
-    if (isWritable) await AsyncStorage.setItem(key, text).catch(() => onFailure('writeFailed'));
+    if (!isWritable) return;
+    latestText = text;
+    try {
+      await AsyncStorage.setItem(key, text);
+    } catch {
+      onFailure('writeFailed');
+      setTimeout(() => {
+        if (text === latestText) void setItem(key, text);
+      }, WRITE_RETRY_DELAY_MS);
+    }
   }
 
   return persistReducer(

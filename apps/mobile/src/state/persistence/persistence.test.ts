@@ -7,7 +7,14 @@ import {
   buildTeamRound,
 } from '@parciometro/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { followTeams, openStore, selectFollowedTeamIds, selectStorageFailure } from '..';
+import {
+  api,
+  endSession,
+  followTeams,
+  openStore,
+  selectFollowedTeamIds,
+  selectStorageFailure,
+} from '..';
 import { streamUpdateReceived } from '../live/liveSlice';
 import { signedIn } from '../session/sessionActions';
 import { teamRoundsReceived } from '../teamRounds/teamRoundsSlice';
@@ -23,7 +30,9 @@ beforeEach(async () => {
 });
 
 async function launchStore() {
-  const handle = openStore({ tokenStore: { readToken: async () => null } });
+  const handle = openStore({
+    tokenStore: { readToken: async () => null, deleteToken: async () => {} },
+  });
   await jest.advanceTimersByTimeAsync(120_000);
   await handle.ready;
   return handle;
@@ -109,6 +118,39 @@ test('reports a failed write', async () => {
   await jest.advanceTimersByTimeAsync(100);
 
   expect(selectStorageFailure(store.getState())).toBe('writeFailed');
+});
+
+test('repeats a failed write', async () => {
+  const { store } = await launchStore();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk is full'));
+
+  store.dispatch(followTeams([buildTeam({ teamId: 7 })], 'search'));
+  await jest.advanceTimersByTimeAsync(11_000);
+
+  expect(await readFollowedTeamIds()).toEqual([7]);
+});
+
+test('does not repeat a failed write over a later one', async () => {
+  const { store, persistor } = await launchStore();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk is full'));
+  store.dispatch(followTeams([buildTeam({ teamId: 7 })], 'search'));
+  await persistor.flush();
+
+  store.dispatch(followTeams([buildTeam({ teamId: 8 })], 'search'));
+  await jest.advanceTimersByTimeAsync(11_000);
+
+  expect(await readFollowedTeamIds()).toEqual([7, 8]);
+});
+
+test('removes the cached responses from storage at once on sign-out', async () => {
+  const { store, persistor } = await launchStore();
+  await store.dispatch(api.util.upsertQueryData('getClubs', undefined, []));
+  await persistor.flush();
+  expect(await AsyncStorage.getItem('cache:responses')).toContain('getClubs');
+
+  await store.dispatch(endSession());
+
+  expect(await AsyncStorage.getItem('cache:responses')).not.toContain('getClubs');
 });
 
 test('keeps followed teams when the cache is corrupt', async () => {

@@ -10,7 +10,7 @@ type Account = z.infer<typeof accountSchema>;
 export const accountStateSchema = z.object({
   account: accountSchema.nullable(),
   /** Fills the sign-in form after the session has expired. */
-  email: z.string().nullable().default(null),
+  email: z.string().nullable(),
 });
 
 const initialState: z.infer<typeof accountStateSchema> = { account: null, email: null };
