@@ -35,13 +35,10 @@ type MatchFields = z.infer<typeof matchFieldsSchema>;
 function getMatchStatus(match: MatchFields, nowMs: number): Match['status'] {
   const { periodo_tr: period, status_transmissao_tr: broadcast } = match;
   if (period === 'POS_JOGO' || broadcast === 'ENCERRADA') return 'finished';
-  const elapsedMs = nowMs - Date.parse(match.timestamp);
-  if (match.placar_oficial_mandante === null) {
-    // A postponed match stops counting, but keeps its kick-off time.
-    return elapsedMs >= 0 && match.valida ? 'inPlay' : 'scheduled';
-  }
+  if (match.placar_oficial_mandante === null && !PERIODS.has(period)) return 'scheduled';
   // The broadcast fields are empty for past rounds, and at times for every match in mid-round.
   const hasBroadcastFields = period !== '' || broadcast !== '';
+  const elapsedMs = nowMs - Date.parse(match.timestamp);
   return !hasBroadcastFields && elapsedMs > MAX_MATCH_DURATION_MS ? 'finished' : 'inPlay';
 }
 

@@ -12,8 +12,8 @@ export function findNewEvents(
   const at = snapshot.updatedAt;
   const events = detectRoundEvents({ ...snapshot, previousScores, players, clubs, at });
   if (previous.scores.length > 0) return events;
-  // An empty feed beside a finished match was a fault of the game, so that match's scouts are old.
-  const finishedMatches = previous.matches.filter(({ status }) => status === 'finished');
+  // A match that finished before the round's first scores were read has only old scouts.
+  const finishedMatches = snapshot.matches.filter(({ status }) => status === 'finished');
   return events.filter(
     (event) => !finishedMatches.some(({ matchId }) => matchId === event.matchId),
   );

@@ -35,6 +35,15 @@ test("keeps hasPlayed false until the player's match has started", () => {
   expect(mergeWith({}, { players: [PLAYER], matches }).scores[0].hasPlayed).toBe(false);
 });
 
+test.each([
+  [true, 'inPlay'],
+  [false, 'scheduled'],
+])('after its kick-off time, a polled match with isValid %s is %s', (isValid, expected) => {
+  const matches = [buildMatch({ status: 'scheduled', isValid })];
+
+  expect(mergeWith({}, { matches }).matches[0].status).toBe(expected);
+});
+
 test('starts a stored match at its kick-off time when the matches request fails', () => {
   const stored = { matches: [buildMatch({ status: 'scheduled' })] };
 

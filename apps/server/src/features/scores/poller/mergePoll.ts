@@ -24,17 +24,19 @@ function keepFinishedStatus(polled: Match, stored: Match | undefined): Match {
   return hasFinished && isPeriodOmitted ? { ...polled, status: 'finished' } : polled;
 }
 
+/** The game publishes a score after the kick-off. A postponed match keeps its kick-off time. */
 function applyKickoff(match: Match, nowMs: number): Match {
   const hasKickedOff = match.isValid && Date.parse(match.kickoffAt) <= nowMs;
   return match.status === 'scheduled' && hasKickedOff ? { ...match, status: 'inPlay' } : match;
 }
 
 function mergeMatches(stored: Match[], polled: Match[], nowMs: number): Match[] {
-  const matchesById = new Map(stored.map((match) => [match.matchId, applyKickoff(match, nowMs)]));
+  const matchesById = new Map(stored.map((match) => [match.matchId, match]));
   for (const match of polled) {
     matchesById.set(match.matchId, keepFinishedStatus(match, matchesById.get(match.matchId)));
   }
-  return sortBy([...matchesById.values()], ['kickoffAt', 'matchId']);
+  const matches = [...matchesById.values()].map((match) => applyKickoff(match, nowMs));
+  return sortBy(matches, ['kickoffAt', 'matchId']);
 }
 
 function mergeScores(
