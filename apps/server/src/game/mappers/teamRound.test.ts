@@ -76,6 +76,14 @@ test('keeps a starter with malformed details in the lineup', () => {
   expect(teamRound.lineup).toEqual([15, 16]);
 });
 
+test('keeps the position and club of a player without a nickname or a price', () => {
+  const { players } = mapRecord(false, {
+    atletas: [{ atleta_id: 16, posicao_id: 4, clube_id: 7 }],
+  });
+
+  expect(players).toMatchObject([{ playerId: 16, position: 'MID', clubId: 7 }]);
+});
+
 test('rejects a lineup with a starter who has no id', () => {
   expect(() => mapRecord(false, { atletas: [STARTER, {}] })).toThrow('atletas.1.atleta_id');
 });

@@ -15,6 +15,7 @@ import {
   parseGameBody,
   parseValidItems,
   scoutsField,
+  textField,
 } from '../fields';
 import { gameMarketPlayerSchema } from './players';
 import { gameTeamSchema } from './teams';
@@ -30,6 +31,9 @@ export interface TeamRecord {
 /** Loose, so that the same object can be parsed as a market player. */
 const lineupEntrySchema = z.looseObject({
   atleta_id: idSchema,
+  // Substitutions need every player, so a field that no total depends on must not drop one.
+  apelido: textField.catch(''),
+  preco_num: decimalField.catch(0),
   pontos_num: decimalField.catch(0),
   entrou_em_campo: z.boolean().catch(false),
   scout: scoutsField.catch({}),
