@@ -45,12 +45,12 @@ export function createGameClient(transport: Omit<GameTransport, 'close'>): GameC
     path: string,
     schema: z.ZodType<Output>,
   ): Promise<Output> {
-    return parseResponse(schema, await transport.send({ path, priority: 'urgent' }), path);
+    return parseResponse(schema, await transport.send({ path, priority: 'shared' }), path);
   }
 
   async function fetchScores(): Promise<GameScores | null> {
     const path = '/atletas/pontuados';
-    const response = await transport.send({ path, priority: 'urgent' });
+    const response = await transport.send({ path, priority: 'shared' });
     return response.status === 404 ? null : parseResponse(gameScoresSchema, response, path);
   }
 

@@ -36,9 +36,17 @@ test('starts waiting requests in order of priority', async () => {
 test('starts an urgent request while reads use all concurrency and rate', () => {
   const { startedIds, addRequest } = createTestQueue({ requestsPerSecond: 1 });
   addRequest('slow read', 'interactive', 8000);
-  addRequest('poll', 'urgent');
+  addRequest('save', 'urgent');
 
-  expect(startedIds).toEqual(['slow read', 'poll']);
+  expect(startedIds).toEqual(['slow read', 'save']);
+});
+
+test('starts a poll while slow urgent requests use all of their concurrency', () => {
+  const { startedIds, addRequest } = createTestQueue();
+  for (const index of range(40)) addRequest(`token refresh ${index}`, 'urgent', 8000);
+  addRequest('poll', 'shared');
+
+  expect(startedIds.slice(-2)).toEqual(['token refresh 31', 'poll']);
 });
 
 test('starts no more reads in a second than the rate cap', async () => {

@@ -5,7 +5,9 @@ const URGENT_CONCURRENCY = 32;
 
 /** A request still waiting after `maxWaitMs` is dropped unsent, since its caller has timed out. */
 const PRIORITIES = {
-  /** The poller and lineup saves. */
+  /** What all users share. Its readers keep one request per route in flight, so none waits. */
+  shared: { rank: 4, maxWaitMs: 2_000 },
+  /** Lineup saves and token refreshes. */
   urgent: { rank: 3, maxWaitMs: 2_000 },
   /** A single read that a user waits for. */
   interactive: { rank: 2, maxWaitMs: 9_000 },
@@ -38,8 +40,11 @@ export interface RequestQueue {
 }
 
 export function createRequestQueue({ concurrency, requestsPerSecond }: QueueLimits): RequestQueue {
-  // Priority alone would leave an urgent request waiting while slow reads hold every slot.
-  const urgentQueue = new PQueue({ concurrency: URGENT_CONCURRENCY });
+  // Priority alone would leave these requests waiting while slower ones hold every slot.
+  const dedicatedQueues: Partial<Record<Priority, PQueue>> = {
+    shared: new PQueue(),
+    urgent: new PQueue({ concurrency: URGENT_CONCURRENCY }),
+  };
   const readQueue = new PQueue({ concurrency, intervalCap: requestsPerSecond, interval: 1_000 });
   const waitingRanks = new Map<string | undefined, number>();
   const controllers = new Set<AbortController>();
@@ -48,7 +53,7 @@ export function createRequestQueue({ concurrency, requestsPerSecond }: QueueLimi
   async function add<Result>(task: Task<Result>, options: QueueOptions): Promise<Result> {
     const { priority, requestId } = options;
     const { rank, maxWaitMs } = PRIORITIES[priority];
-    const queue = priority === 'urgent' ? urgentQueue : readQueue;
+    const queue = dedicatedQueues[priority] ?? readQueue;
     if (isClosed) throw new Error('request queue closed');
     if (queue.sizeBy({ priority: rank }) >= MAX_WAITING_COUNT_PER_PRIORITY) {
       throw new Error(`${MAX_WAITING_COUNT_PER_PRIORITY} ${priority} requests already queued`);

@@ -5,8 +5,8 @@ import {
   type MarketStatus,
 } from '@parciometro/domain';
 import { clamp, compact, union } from 'es-toolkit';
+import { RESPONSE_TIMEOUT_MS, waitForGame } from '../../game/responseTimeout';
 import { ApiError } from '../../shared/apiError';
-import { RESPONSE_TIMEOUT_MS, waitForGame } from '../../game/account/responseTimeout';
 import type { AccountSession } from '../auth/sessionMiddleware';
 import type { LiveRound } from '../scores/liveRound';
 import type { TeamRoundService } from '../teams/teamRoundService';

@@ -10,7 +10,7 @@ import {
 } from '@parciometro/domain';
 import type { AccountClient } from '../../game/account/accountClient';
 import type { OwnLineup } from '../../game/account/lineupMappers';
-import { waitForGame } from '../../game/account/responseTimeout';
+import { waitForGame } from '../../game/responseTimeout';
 import { ApiError } from '../../shared/apiError';
 import type { AccountSession } from '../auth/sessionMiddleware';
 import type { PlayerMarket } from '../players/service';
@@ -42,7 +42,7 @@ export async function readLineup(
   { accountClient, liveRound }: LineupDependencies,
   session: AccountSession,
 ): Promise<LineupResponse> {
-  const lineup = await waitForGame(session.callGame(accountClient.fetchOwnLineup, 'urgent'));
+  const lineup = await waitForGame(session.callGame(accountClient.fetchOwnLineup, 'interactive'));
   return buildResponse(lineup, liveRound.requireState().market);
 }
 

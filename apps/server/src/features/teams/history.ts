@@ -1,8 +1,9 @@
 import type { TeamHistoryResponse } from '@parciometro/contract';
 import type { MarketStatus } from '@parciometro/domain';
 import { pick, range } from 'es-toolkit';
+import { createTimeoutError, RESPONSE_TIMEOUT_MS } from '../../game/responseTimeout';
 import type { RecordLoader } from './recordLoader';
-import { createTimeoutError, SINGLE_TEAM_TIMEOUT_MS, type TeamRequest } from './teamRoundService';
+import type { TeamRequest } from './teamRoundService';
 
 /** Omits a round that the game fails to send, and fails only if no round is available. */
 export async function loadTeamHistory(
@@ -20,13 +21,13 @@ export async function loadTeamHistory(
   const results = await loadRecords(keys, market, {
     clientAddress,
     priority: 'bulk',
-    timeoutMs: SINGLE_TEAM_TIMEOUT_MS,
+    timeoutMs: RESPONSE_TIMEOUT_MS,
   });
 
   const records = results.flatMap(({ record }) => record ?? []);
   // The game has no record of the rounds before a team was created.
   const failure = results.find(({ record, error }) => !record && error?.code !== 'team_not_found');
-  if (failure && records.length === 0) throw failure.error ?? createTimeoutError(teamId);
+  if (failure && records.length === 0) throw failure.error ?? createTimeoutError();
   return records.map(({ teamRound }) =>
     pick(teamRound, ['round', 'finalPoints', 'value', 'valueChange']),
   );

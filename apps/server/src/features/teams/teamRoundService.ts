@@ -8,12 +8,10 @@ import {
   type TeamRound,
 } from '@parciometro/domain';
 import { uniq } from 'es-toolkit';
+import { createTimeoutError, RESPONSE_TIMEOUT_MS } from '../../game/responseTimeout';
 import { ApiError } from '../../shared/apiError';
 import type { LiveRound } from '../scores/liveRound';
 import type { LoadOptions, RecordLoader } from './recordLoader';
-
-/** Leaves the response time to arrive within the phone's 10 second timeout. */
-export const SINGLE_TEAM_TIMEOUT_MS = 8_000;
 
 interface TeamRoundsRequest extends LoadOptions {
   teamIds: readonly number[];
@@ -48,11 +46,6 @@ function resolveRound(market: MarketStatus, requestedRound: number | undefined):
     throw new ApiError('round_not_started', `The deadline of round ${round} has not passed`);
   }
   return round;
-}
-
-export function createTimeoutError(teamId: number): ApiError {
-  const message = `The game did not send team ${teamId} within ${SINGLE_TEAM_TIMEOUT_MS} ms`;
-  return new ApiError('game_unavailable', message);
 }
 
 export function createTeamRoundService(
@@ -94,9 +87,9 @@ export function createTeamRoundService(
       ...request,
       teamIds: [teamId],
       priority: 'interactive',
-      timeoutMs: SINGLE_TEAM_TIMEOUT_MS,
+      timeoutMs: RESPONSE_TIMEOUT_MS,
     });
-    if (!teamRounds[0]) throw failures[0]?.error ?? createTimeoutError(teamId);
+    if (!teamRounds[0]) throw failures[0]?.error ?? createTimeoutError();
     return { ...teamRounds[0], players };
   };
 
