@@ -26,12 +26,11 @@ async function fetchFeedItems(feedUrl: string, jobSignal: AbortSignal): Promise<
     FEED_TIMEOUT_MS,
   );
   const signal = AbortSignal.any([jobSignal, timeout.signal]);
-  const { status, headers, bytes } = await fetchBytes(feedUrl, { signal }).finally(() =>
+  const { status, bytes } = await fetchBytes(feedUrl, { signal }).finally(() =>
     clearTimeout(timer),
   );
   if (status !== 200) throw new Error(`HTTP status ${status}`);
-  const contentType = headers.get('Content-Type');
-  return parseNewsFeed({ feedUrl, bytes, contentType, fetchedAt: new Date() });
+  return parseNewsFeed({ feedUrl, bytes, fetchedAt: new Date() });
 }
 
 /** Each feed is stored as it arrives, so a slow or failing one does not affect the others. */

@@ -15,9 +15,9 @@ function buildRss(...items: string[]) {
   return `<rss version="2.0" ${NAMESPACES}><channel><title>Diário</title>${elements}</channel></rss>`;
 }
 
-function parseBytes(bytes: Buffer, contentType: string | null = null) {
+function parseBytes(bytes: Buffer) {
   const fetchedAt = new Date('2026-06-01T00:00:00Z');
-  return parseNewsFeed({ feedUrl: 'https://news.test/feed', bytes, contentType, fetchedAt });
+  return parseNewsFeed({ feedUrl: 'https://news.test/feed', bytes, fetchedAt });
 }
 
 function parseItems(...items: string[]) {
@@ -59,12 +59,13 @@ describe('encoding', () => {
   const declaredXml = `<?xml version="1.0" encoding="ISO-8859-1"?>${xml}`;
 
   test.each([
-    ['declared ISO-8859-1', Buffer.from(declaredXml, 'latin1'), 'text/xml; charset=utf-8'],
-    ['ISO-8859-1 named by the header', Buffer.from(xml, 'latin1'), 'text/xml; charset=ISO-8859-1'],
-    ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${xml}`), null],
-    ['UTF-16', Buffer.from(`\ufeff${xml}`, 'utf16le'), null],
-  ])('decodes %s', (_, bytes, contentType) => {
-    expect(parseBytes(bytes, contentType)).toMatchObject([{ title: 'São Paulo vence' }]);
+    ['declared ISO-8859-1', Buffer.from(declaredXml, 'latin1')],
+    ['ISO-8859-1 declared after a blank line', Buffer.from(`\n${declaredXml}`, 'latin1')],
+    ['undeclared ISO-8859-1', Buffer.from(xml, 'latin1')],
+    ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${xml}`)],
+    ['UTF-16', Buffer.from(`\ufeff${xml}`, 'utf16le')],
+  ])('decodes %s', (_, bytes) => {
+    expect(parseBytes(bytes)).toMatchObject([{ title: 'São Paulo vence' }]);
   });
 });
 

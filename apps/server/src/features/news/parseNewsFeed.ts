@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { createHash } from 'node:crypto';
 import type { NewsItem } from '@parciometro/domain';
 import { decodeBuffer } from 'encoding-sniffer';
@@ -13,14 +14,12 @@ const ID_LENGTH = 22;
 const MAX_FUTURE_OFFSET_MS = 24 * 60 * 60_000;
 
 const HTML_TAG_PATTERN = /<\/?[a-z][^<>]*>/gi;
-const CHARSET_PATTERN = /charset="?([\w-]+)/i;
 const HTTP_REFERENCE_PATTERN = /^(https?:\/)?\//i;
 const TRACKING_PARAMETER_PATTERN = /^(utm_\w+|fbclid|gclid)$/;
 
 export interface FeedResponse {
   feedUrl: string;
   bytes: Buffer;
-  contentType: string | null;
   fetchedAt: Date;
 }
 
@@ -75,7 +74,8 @@ function buildNewsItem(entry: FeedEntry, { feedUrl, fetchedAt }: FeedResponse): 
 
 /** Omits items without a title or an http(s) link. An undated item gets `fetchedAt`. */
 export function parseNewsFeed(response: FeedResponse): NewsItem[] {
-  const defaultEncoding = CHARSET_PATTERN.exec(response.contentType ?? '')?.[1] ?? 'utf-8';
+  // Applies unless the feed starts with a byte order mark or a declaration of its encoding.
+  const defaultEncoding = isUtf8(response.bytes) ? 'utf-8' : 'iso-8859-1';
   const entries = listFeedEntries(decodeBuffer(response.bytes, { defaultEncoding }));
   const items = compact(entries.map((entry) => buildNewsItem(entry, response)));
   return uniqBy(items, ({ id }) => id);
