@@ -56,8 +56,6 @@ export async function runMigrations(
     migrationsTable: 'migrations',
     singleTransaction: true,
     advisoryLockMode: 'wait',
-    // Each feature numbers its files in its own hundred, so a new file can precede an applied one.
-    checkOrder: false,
     logger,
   });
 }
