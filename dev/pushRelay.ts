@@ -41,7 +41,6 @@ export interface PushRelay extends HttpService {
   failRequests: (requestCount: number) => void;
   /** Reports `token` as a failed push. `error` defaults to the platform's "unregistered" error. */
   rejectToken: (token: string, error?: string) => void;
-  acceptToken: (token: string) => void;
 }
 
 /** Starts a stand-in for the gorush HTTP API. It delivers nothing. */
@@ -91,6 +90,5 @@ export async function startPushRelay(options: PushRelayOptions = {}): Promise<Pu
       pendingFailureCount = requestCount;
     },
     rejectToken: (token, error) => void errorsByToken.set(token, error),
-    acceptToken: (token) => void errorsByToken.delete(token),
   };
 }

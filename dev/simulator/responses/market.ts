@@ -5,7 +5,6 @@ import {
   AVAILABILITY,
   DEFAULT_FORMATION,
   FIRST_ROUNDS_OF_MONTHS,
-  FORMATIONS,
   INITIAL_BUDGET_HUNDREDTHS,
   POSITION,
   ROUND_COUNT,
@@ -111,16 +110,6 @@ export function buildClubs({ publicUrl }: SimulatorContext): object {
     ),
   }));
   return keyById(clubs);
-}
-
-export function buildFormations(): object[] {
-  return FORMATIONS.map(({ id, name, slotCounts }) => ({
-    esquema_id: id,
-    nome: name,
-    posicoes: Object.fromEntries(
-      POSITIONS.map((position) => [position.abreviacao, slotCounts[position.id]]),
-    ),
-  }));
 }
 
 function buildPlayerIdentity({ publicUrl }: SimulatorContext, player: Player): object {

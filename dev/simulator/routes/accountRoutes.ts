@@ -6,7 +6,7 @@ import { buildLineup, lineupRequestSchema } from '../model/buildLineup';
 import { getRound } from '../model/game';
 import { getSavedLineup } from '../model/teams';
 import { buildLeaguePage, buildLeagueSummary, LEAGUE_ORDERS } from '../responses/leagues';
-import { buildTeamRound, buildTeamSummary } from '../responses/teams';
+import { buildTeamRound } from '../responses/teams';
 
 const leagueQuerySchema = z.object({
   page: z.coerce.number().int().min(1).catch(1),
@@ -36,7 +36,6 @@ export function createAccountRoutes(context: SimulatorContext): Hono<AccountEnvi
         buildTeamRound(context, c.var.teamId, round, getSavedLineup(game, c.var.teamId, round)),
       );
     })
-    .get('/time/info', (c) => c.json({ time: buildTeamSummary(context, c.var.teamId) }))
     .post('/time/salvar', async (c) => {
       const request = lineupRequestSchema.safeParse(await c.req.json().catch(() => null));
       if (!request.success) {

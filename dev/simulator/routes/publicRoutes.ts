@@ -6,7 +6,7 @@ import { findLastFinalRound, getRound } from '../model/game';
 import { getSavedLineup, getTeamNames, hasTeam } from '../model/teams';
 import type { Game, Round } from '../model/types';
 import { listMemberIds } from '../responses/leagues';
-import { buildClubs, buildFormations, buildPlayerMarket, buildScores } from '../responses/market';
+import { buildPlayerMarket, buildScores } from '../responses/market';
 import { buildMatches } from '../responses/matches';
 import { buildTeamRound, buildTeamSummary } from '../responses/teams';
 
@@ -24,8 +24,6 @@ function findRound(game: Game, roundParameter: string | undefined): Round | unde
 export function createRoundRoutes(context: SimulatorContext): Hono {
   const { game } = context;
   return new Hono()
-    .get('/clubes', (c) => c.json(buildClubs(context)))
-    .get('/esquemas', (c) => c.json(buildFormations()))
     .get('/atletas/mercado', (c) => c.json(buildPlayerMarket(context)))
     .get('/atletas/pontuados/:round?', (c) => {
       const roundParameter = c.req.param('round');
@@ -74,19 +72,18 @@ export function createTeamRoutes(context: SimulatorContext): Hono {
       const league = Object.values(LEAGUES).find(
         ({ id }) => id === Number(c.req.param('leagueId')),
       );
-      if (!league || game.state !== 'closed' || league.teamIds.length > MAX_BULK_LINEUP_COUNT) {
+      if (
+        !league ||
+        game.state !== 'closed' ||
+        listMemberIds(game, league).length > MAX_BULK_LINEUP_COUNT
+      ) {
         return c.json({ mensagem: 'Parciais indisponíveis para esta liga.' }, 400);
       }
       const entries = listMemberIds(game, league).flatMap((teamId) => {
         const lineup = getSavedLineup(game, teamId, getRound(game));
-        return lineup
-          ? [
-              [
-                teamId,
-                { atletas: lineup.starters.map(({ id }) => id), capitao: lineup.captain.id },
-              ] as const,
-            ]
-          : [];
+        if (!lineup) return [];
+        const atletas = lineup.starters.map(({ id }) => id);
+        return [[teamId, { atletas, capitao: lineup.captain.id }] as const];
       });
       return c.json(Object.fromEntries(entries));
     });

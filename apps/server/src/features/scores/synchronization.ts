@@ -1,6 +1,6 @@
 import type { ConnectionOptions } from '../../shared/connectionJob';
 import { createPeriodicJob, waitAtMost, type Job } from '../../shared/jobs';
-import { listenToChannel } from '../../shared/notifications';
+import { listenToChannel } from '../../shared/listenToChannel';
 import type { LiveRound } from './liveRound';
 import { POLL_CHANNEL } from './repository';
 
