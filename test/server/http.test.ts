@@ -1,6 +1,4 @@
-import { Hono } from 'hono';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { serveApp } from '../../dev/listen';
 import { openStream, startTestServer, type TestServer } from '../support/server';
 
 let server: TestServer;
@@ -89,14 +87,12 @@ test('describes every route in the OpenAPI document', async () => {
 });
 
 test('serves metrics on METRICS_PORT only', async () => {
-  const portReservation = await serveApp(new Hono());
-  await portReservation.stop();
-  const replica = await server.startReplica({ METRICS_PORT: new URL(portReservation.url).port });
+  const replica = await server.startReplica({ METRICS_PORT: '0' });
   await openStream(replica.url);
   server.simulator.injectFault('/time/id/', { status: 500, count: 1 });
   await replica.request('/teams/2/round');
 
-  const metrics = await (await fetch(`${portReservation.url}/metrics`)).text();
+  const metrics = await replica.fetchMetrics();
 
   expect(metrics).toContain('parciometro_open_streams 1');
   expect(metrics).toContain('parciometro_game_requests_total{outcome="game_unavailable"} 1');

@@ -5,12 +5,12 @@ import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test
 import { importNews } from '../../apps/server/src/features/news/importNews';
 import { createLogger } from '../../apps/server/src/shared/logger';
 import { serveApp } from '../../dev/listen';
-import { startTestServer, type TestServer } from '../support/server';
+import { FAST_POLLING, startTestServer, type TestServer } from '../support/server';
 
 let server: TestServer;
 
 beforeAll(async () => {
-  server = await startTestServer({ simulator: { teamCount: 30 } });
+  server = await startTestServer({ environment: FAST_POLLING });
 });
 afterAll(() => server.stop());
 
@@ -97,19 +97,20 @@ describe('importNews', () => {
     expect(rows[0].title).toBe('Article 10');
   });
 
-  test('serves the last items while the database query fails', async () => {
-    await importFeeds(buildFeed([buildItem(7)]));
-    await expect.poll(listTitles).toEqual(['Article 7']);
-
-    await server.database.query('ALTER TABLE news_items RENAME TO unavailable');
-    onTestFinished(async () => {
-      await server.database.query('ALTER TABLE unavailable RENAME TO news_items');
-    });
+  test.each([
+    ['fails', 'ALTER TABLE news_items RENAME TO hidden', 'ALTER TABLE hidden RENAME TO news_items'],
+    ['is blocked', 'BEGIN; LOCK TABLE news_items', 'ROLLBACK'],
+  ])('serves the last items while their query %s', async (title, faultSql, recoverySql) => {
+    await importFeeds(buildFeed([buildItem(1, title)]));
+    await expect.poll(listTitles).toEqual([title]);
+    const client = await server.database.connect();
+    await client.query(faultSql);
+    onTestFinished(() => client.query(recoverySql).then(() => client.release()));
 
     // These polls outlast the response cache.
     await server.waitForPoll();
     await server.waitForPoll();
 
-    expect(await listTitles()).toEqual(['Article 7']);
+    await expect.poll(listTitles).toEqual([title]);
   });
 });

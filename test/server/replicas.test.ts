@@ -78,7 +78,6 @@ test('SIGTERM ends open streams, finishes a request in progress and exits with 0
 test('recovers when every database connection is dropped', async () => {
   const server = await startServerForTest();
   const follower = await server.startReplica();
-  await server.waitForPoll();
 
   await server.database.query(
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity

@@ -1,13 +1,12 @@
 import { applySnapshotDelta, buildSnapshotEtag, eventsResponseSchema } from '@parciometro/contract';
 import { liveSnapshotSchema, marketStatusSchema } from '@parciometro/domain';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { openStream, startTestServer, type TestServer } from '../support/server';
+import { FAST_POLLING, openStream, startTestServer, type TestServer } from '../support/server';
 
 let server: TestServer;
 
 beforeAll(async () => {
-  server = await startTestServer();
-  await server.waitForPoll();
+  server = await startTestServer({ environment: FAST_POLLING });
 });
 afterAll(() => server.stop());
 

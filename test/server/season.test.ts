@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { TEAM_IDS } from '../../dev/simulator';
 import { startServerForTest, type TestServer } from '../support/server';
 
-const TEAM_IDS = range(1, 13);
+const CHECKED_TEAM_IDS = [...range(1, 7), TEAM_IDS.noLineup];
 
 function startSeasonServer(startRound: number) {
   const simulator = {
@@ -15,7 +16,7 @@ function startSeasonServer(startRound: number) {
 }
 
 async function fetchTotals(server: TestServer, field: 'projectedPoints' | 'finalPoints') {
-  const { body } = await server.request(`/team-rounds?teamIds=${TEAM_IDS.join()}`);
+  const { body } = await server.request(`/team-rounds?teamIds=${CHECKED_TEAM_IDS.join()}`);
   return body.teamRounds.map((teamRound) => teamRound[field]);
 }
 
@@ -34,7 +35,9 @@ async function playRound(server: TestServer) {
   const projected = await fetchTotals(server, 'projectedPoints');
   server.simulator.advanceMarket();
   await server.advanceMarket();
-  const official = TEAM_IDS.map((id) => server.simulator.getOfficialResult(id, round).points);
+  const official = CHECKED_TEAM_IDS.map(
+    (id) => server.simulator.getOfficialResult(id, round).points,
+  );
   return { round, projected, final: await fetchTotals(server, 'finalPoints'), official };
 }
 

@@ -9,7 +9,6 @@ let server: TestServer;
 
 beforeAll(async () => {
   server = await startTestServer();
-  await server.waitForPoll();
 });
 afterEach(() => {
   server.simulator.clearFaults();
@@ -67,7 +66,7 @@ test('gives a team without a lineup null points', async () => {
   expect(body).toMatchObject({ lineup: [], livePoints: null, projectedPoints: null });
 });
 
-test('asks the game once about an unknown team', async () => {
+test('requests an unknown team from the game once', async () => {
   await server.request('/teams/999999/round');
 
   const response = await server.request('/teams/999999/round');

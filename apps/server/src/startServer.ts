@@ -19,6 +19,7 @@ const FIRST_POLL_TIMEOUT_MS = 3_000;
 
 export interface RunningServer {
   url: string;
+  metricsUrl: string | undefined;
   /** Hands over leadership, ends the streams, and lets requests in progress finish. */
   stop: () => Promise<void>;
 }
@@ -32,6 +33,11 @@ export async function startServer(config: Config): Promise<RunningServer> {
   const app = createApp({ config, logger, ...routers });
   const listeners: HttpListener[] = [];
   const stopJobs = startJobs(jobs);
+
+  function addListener(listener: HttpListener): string {
+    listeners.push(listener);
+    return listener.url;
+  }
 
   async function drainRequests(): Promise<void> {
     services.scoreStream.close();
@@ -48,13 +54,14 @@ export async function startServer(config: Config): Promise<RunningServer> {
 
   try {
     await waitForFreshState(services.liveRound, FIRST_POLL_TIMEOUT_MS);
-    if (config.metricsPort !== undefined) {
-      listeners.push(await serveMetrics(services.metrics, config.metricsPort));
-    }
-    const listener = await listenOnPort(app.fetch, config.port);
-    listeners.push(listener);
-    logger.info({ url: listener.url }, 'server listening');
-    return { url: listener.url, stop };
+    const { port, metricsPort } = config;
+    const metricsUrl =
+      metricsPort === undefined
+        ? undefined
+        : addListener(await serveMetrics(services.metrics, metricsPort));
+    const url = addListener(await listenOnPort(app.fetch, port));
+    logger.info({ url, metricsUrl }, 'server listening');
+    return { url, metricsUrl, stop };
   } catch (error) {
     await stop();
     throw error;

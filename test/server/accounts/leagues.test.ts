@@ -12,15 +12,15 @@ let token: string;
 
 beforeAll(async () => {
   server = await startTestServer({ simulator: { teamCount: 250 } });
-});
-beforeEach(async () => {
-  server.simulator.clearFaults();
-  // A restart empties the league cache.
-  await server.restart();
   token = await signInWithTokens(server);
+});
+beforeEach(() => {
+  server.simulator.clearFaults();
   server.simulator.clearRequests();
 });
 afterAll(() => server.stop());
+
+const clearLeagueCache = () => server.restart();
 
 async function getLeagues() {
   return leaguesResponseSchema.parse((await server.request('/leagues', { token })).body);
@@ -66,6 +66,7 @@ describe('GET /leagues', () => {
   });
 
   test.each([500, 403, 401])('lists a league whose table responds %i', async (status) => {
+    await clearLeagueCache();
     server.simulator.injectFault('/auth/liga/liga-da-firma', { status });
 
     const [failedLeague, otherLeague] = await getLeagues();
@@ -84,6 +85,8 @@ describe('GET /leagues/{id}/standings', () => {
   });
 
   test('serves the five filters of a small league from one read of its pages', async () => {
+    await clearLeagueCache();
+
     for (const filter of ['championship', 'half', 'month', 'round', 'patrimony']) {
       const points = (await getStandings(LEAGUES.office, `filter=${filter}`)).rows.map(
         (row) => row.points,
@@ -200,6 +203,7 @@ describe('GET /leagues/{id}/standings', () => {
   });
 
   test('keeps the session when the game responds 401 for one league only', async () => {
+    await clearLeagueCache();
     server.simulator.injectFault('/auth/liga/liga-da-firma', { status: 401 });
 
     expect((await requestStandings(LEAGUES.office)).status).toBe(403);
@@ -207,6 +211,7 @@ describe('GET /leagues/{id}/standings', () => {
   });
 
   test('refreshes an expired access token', async () => {
+    await clearLeagueCache();
     server.simulator.expireAccessTokens();
 
     expect((await requestStandings(LEAGUES.friends)).status).toBe(200);

@@ -98,7 +98,7 @@ test.each([
   ['en-US,en;q=0.9', 'Choose a captain among the starters.'],
   ['pt-BR,en;q=0.5', 'Escolha um capitão entre os titulares.'],
   ['de', 'Escolha um capitão entre os titulares.'],
-])('words its refusal for Accept-Language %s', async (language, message) => {
+])('translates its refusal for Accept-Language %s', async (language, message) => {
   const draft = { ...buildDraft(), captainId: null };
 
   const { body } = await putLineup(draft, { 'Accept-Language': language });

@@ -1,3 +1,3 @@
 export { advanceClock, startServerForTest } from './lifecycle';
 export { openStream } from './openStream';
-export { startTestServer, type TestServer } from './startTestServer';
+export { FAST_POLLING, startTestServer, type TestServer } from './startTestServer';

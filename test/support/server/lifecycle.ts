@@ -1,9 +1,10 @@
 import { onTestFinished, vi } from 'vitest';
-import { startTestServer } from './startTestServer';
+import { FAST_POLLING, startTestServer } from './startTestServer';
 
-/** Starts a server that stops when the current test ends. */
+/** Starts a server with `FAST_POLLING` that stops when the current test ends. */
 export async function startServerForTest(options?: Parameters<typeof startTestServer>[0]) {
-  const server = await startTestServer(options);
+  const environment = { ...FAST_POLLING, ...options?.environment };
+  const server = await startTestServer({ ...options, environment });
   onTestFinished(async () => {
     await server.stop();
     vi.useRealTimers();

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { parseConfig, type Environment } from '../../../apps/server/src/shared/config';
 import { startServer } from '../../../apps/server/src/startServer';
 
-const MAIN_PATH = fileURLToPath(new URL('../../../apps/server/src/main.ts', import.meta.url));
+const MAIN_PATH = fileURLToPath(new URL('../../../apps/server/dist/main.js', import.meta.url));
 
 interface RequestOptions {
   method?: string;
@@ -52,14 +52,15 @@ function createRequester(url: string): Replica['request'] {
   };
 }
 
-export async function startReplica(environment: Environment): Promise<Replica> {
-  const { url, stop } = await startServer(parseConfig(environment));
-  return { url, stop, request: createRequester(url) };
+export async function startReplica(environment: Environment) {
+  const { url, metricsUrl, stop } = await startServer(parseConfig(environment));
+  const fetchMetrics = async () => (await fetch(`${metricsUrl}/metrics`)).text();
+  return { url, stop, request: createRequester(url), fetchMetrics };
 }
 
-/** Runs the production entry point in a process of its own. */
+/** Runs the production bundle in a process of its own. */
 export async function spawnReplica(environment: Environment): Promise<ReplicaProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
+  const child = spawn(process.execPath, [MAIN_PATH], {
     env: { ...process.env, ...environment, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

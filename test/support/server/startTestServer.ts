@@ -11,10 +11,11 @@ const TEST_ENVIRONMENT = {
   PORT: '0',
   LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
   DATABASE_POOL_SIZE: '3',
-  GAME_POLL_INTERVAL_MS: '100',
-  GAME_IDLE_POLL_INTERVAL_MS: '100',
   GAME_REQUESTS_PER_SECOND: '10000',
 };
+
+/** For tests that change the game. Polling this often takes a third of a core. */
+export const FAST_POLLING = { GAME_POLL_INTERVAL_MS: '100', GAME_IDLE_POLL_INTERVAL_MS: '100' };
 
 const WAIT_OPTIONS = { timeout: 20_000, interval: 25 };
 
@@ -25,11 +26,11 @@ interface TestServerOptions {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** Starts a database, a simulator and one replica, which is therefore the leader. */
+/** Starts a database, a simulator and one replica, the leader, and waits for its first snapshot. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const testDatabase = await createTestDatabase();
   const simulator = await startSimulator(options.simulator);
-  const database = createDatabase(testDatabase.url, 1, createLogger('silent'));
+  const database = createDatabase(testDatabase.url, 2, createLogger('silent'));
   const environment: Environment = {
     ...TEST_ENVIRONMENT,
     ...simulator.environment,
@@ -44,6 +45,13 @@ export async function startTestServer(options: TestServerOptions = {}) {
   function trackReplica<Started extends Replica>(replica: Started): Started {
     otherReplicas.push(replica);
     return replica;
+  }
+
+  /** On a slow machine the first poll can lack the matches or the scores. */
+  async function hasCompleteSnapshot() {
+    const { status, body } = await request('/scores/live');
+    const isClosed = simulator.getMarket().state === 'closed';
+    return status === 200 && body.matches.length > 0 && (!isClosed || body.scores.length > 0);
   }
 
   /** Moves the simulator to its next market state, and waits for the server to follow. */
@@ -80,6 +88,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     await testDatabase.drop();
   }
 
+  await vi.waitUntil(hasCompleteSnapshot, WAIT_OPTIONS);
   return {
     get url() {
       return firstReplica.url;
