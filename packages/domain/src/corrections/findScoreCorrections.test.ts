@@ -60,6 +60,12 @@ test('marks a substitution by the luxury reserve rule', () => {
   expect(findCorrections(squad, squad)).toMatchObject([{ isLuxuryReserve: true, pointsChange: 4 }]);
 });
 
+test('does not mark a luxury reserve who replaced an absent starter', () => {
+  const squad = [{}, { points: 6, role: 'luxuryReserve' }];
+
+  expect(findCorrections(squad, squad)).toMatchObject([{ isLuxuryReserve: false }]);
+});
+
 test('reports the part of the total that no player explains', () => {
   const lineup = buildScoredLineup([{ points: 3 }]);
 

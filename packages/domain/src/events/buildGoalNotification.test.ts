@@ -18,7 +18,7 @@ function buildNotification({ event = {}, teams = [buildAlertTeam('Tigres')], loc
 test.each([
   ['en', 'Goal by Pedro!', '+8.0 for Tigres\nAUR 2 × 1 BAN · 67’'],
   ['pt-BR', 'Gol de Pedro!', '+8,00 para Tigres\nAUR 2 × 1 BAN · 67’'],
-])('words a goal in %s', (locale, title, body) => {
+])('formats a goal in %s', (locale, title, body) => {
   const event = { scoreline: 'AUR 2 × 1 BAN', minute: 67 };
 
   expect(buildNotification({ event, locale })).toEqual({
@@ -32,7 +32,7 @@ test.each([
 test.each([
   ['en', 'Goal by Pedro annulled', '−8.0 for Tigres'],
   ['pt-BR', 'Gol de Pedro anulado', '−8,00 para Tigres'],
-])("words an annulment in %s under its goal's collapseId", (locale, title, body) => {
+])("formats an annulment in %s under its goal's collapseId", (locale, title, body) => {
   const event = { eventId: 2, type: 'annulledGoal', points: -8 };
 
   expect(buildNotification({ event, locale })).toMatchObject({
@@ -69,6 +69,7 @@ test('opens the first team that has the scorer', () => {
 });
 
 test.each([
+  ['AB', '+8.0 for A and B'],
   ['ABCDE', '+8.0 for A, B, C, D and E'],
   ['ABCDEFG', '+8.0 for A, B, C, D, E and 2 more'],
 ])('names up to five of the teams %s in one alert', (names, body) => {

@@ -140,6 +140,24 @@ test('omits the scoreline of an annulment while the match score includes the goa
   expect(annulment.scoreline).toBeNull();
 });
 
+test("omits the scoreline of an away goal while the away side's score lags", () => {
+  const [goal] = detectEvents({ scores: [buildScore({ playerId: 2, scouts: { G: 1 } })] });
+
+  expect(goal.scoreline).toBeNull();
+});
+
+test("keeps the scoreline while the opponent's goal has no scorer yet", () => {
+  const [goal] = detectEvents({ matches: [buildMatch({ awayScore: 1 })] });
+
+  expect(goal.scoreline).toBe('AUR 1 × 1 BAN');
+});
+
+test.each([1, 2])('omits the scoreline when only club %i is known', (clubId) => {
+  const [goal] = detectEvents({ clubs: [buildClub({ clubId })] });
+
+  expect(goal.scoreline).toBeNull();
+});
+
 test("counts an opponent's own goal towards the scoreline", () => {
   const [goal] = detectEvents({
     previousScores: [buildScore({ playerId: 2, scouts: { GC: 1 } })],

@@ -8,7 +8,7 @@ interface GoalMessages {
   formatRemainingTeams: (teamCount: number) => string;
 }
 
-// The server words goal alerts too, so these texts are not in the phone's translation files.
+// The server formats goal alerts too, so these texts are not in the phone's translation files.
 export const GOAL_MESSAGES: Record<Locale, GoalMessages> = {
   en: {
     formatGoalTitle: (playerName) => `Goal by ${playerName}!`,

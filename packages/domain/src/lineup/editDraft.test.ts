@@ -56,6 +56,12 @@ describe('removePlayer', () => {
     });
   });
 
+  test('keeps the luxury reserve when another reserve is removed', () => {
+    const draft = buildLineupDraft({ reserves: [21, 25], luxuryReserveId: 25 });
+
+    expect(removePlayer(draft, 21)).toMatchObject({ reserves: [25], luxuryReserveId: 25 });
+  });
+
   test('leaves a balance equal to the patrimony once every starter is removed', () => {
     const draft = buildLineupDraft();
 
@@ -98,9 +104,9 @@ describe('changeFormation', () => {
         { playerId: 11, averagePoints: 8 },
       ],
     });
-    const draft = buildLineupDraft({ lineup: [9, 10, 11], captainId: 9 });
+    const draft = buildLineupDraft({ lineup: [10, 11, 9], captainId: 9 });
 
-    expect(changeFormation(draft, '4-4-2', context).lineup).toEqual([9, 11]);
+    expect(changeFormation(draft, '4-4-2', context).lineup).toEqual([11, 9]);
   });
 });
 

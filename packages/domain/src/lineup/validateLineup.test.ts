@@ -135,6 +135,14 @@ describe('bench', () => {
     ]);
   });
 
+  test('sets no price limit for a reserve whose position has no starter', () => {
+    const draft = buildLineupDraft({ lineup: [9], reserves: [21] });
+
+    expect(validateLineup(draft, defaultContext)).toEqual([
+      { type: 'incomplete', emptySlotCount: 11 },
+    ]);
+  });
+
   test('rejects a luxury reserve who is not on the bench', () => {
     const draft = buildLineupDraft({ reserves: [21], luxuryReserveId: 25 });
 

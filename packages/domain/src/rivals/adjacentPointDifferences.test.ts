@@ -51,6 +51,10 @@ test('does not count a team with null points as the team below', () => {
   expect(computeDifferences([60, 50, null], 2).below).toBeNull();
 });
 
+test('does not count a team with null points as above negative points', () => {
+  expect(computeDifferences([60, -2, null], 2).above.rival.teamId).toBe(1);
+});
+
 test('returns a tied team as the team below, even if it is listed first', () => {
   expect(computeDifferences([60, 50, 50, 40], 3)).toMatchObject({
     above: { rival: { teamId: 1 }, pointDifference: 10 },
@@ -62,8 +66,10 @@ test('returns neither team for a user with null points', () => {
   expect(computeDifferences([60, null], 2)).toEqual({ above: null, below: null });
 });
 
-test('returns null remainingPlayers while a lineup is unknown', () => {
-  expect(computeDifferences([60, 50], 2).above.remainingPlayers).toBeNull();
+test.each([1, 2])('returns null remainingPlayers with only the lineup of team %i', (teamId) => {
+  const selectionsByTeamId = new Map([[teamId, { lineup: [1], captainId: null }]]);
+
+  expect(computeDifferences([60, 50], 2, { selectionsByTeamId }).above.remainingPlayers).toBeNull();
 });
 
 test('lists the players of one side only whose match has not finished', () => {

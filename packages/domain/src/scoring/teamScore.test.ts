@@ -46,6 +46,16 @@ test('applies no substitution to a final round', () => {
   expect(computeTeamScore(teamRound, context).projectedPoints).toBe(2);
 });
 
+test("keeps the game's total of a final round when the scores add up to another", () => {
+  const scores = [buildScore({ points: 90 })];
+  const teamRound = buildTeamRound({ isFinal: true, finalPoints: 96.86, scores });
+
+  expect(computeTeamScore(teamRound, buildScoringContext())).toMatchObject({
+    livePoints: 96.86,
+    projectedPoints: 96.86,
+  });
+});
+
 test('counts the played starters of a final round from its own scores', () => {
   const teamRound = buildTeamRound({
     isFinal: true,

@@ -87,3 +87,9 @@ test('lists a team without a record last, with null points', () => {
     position: null,
   });
 });
+
+test("shows a renamed team under its record's name", () => {
+  const teamRounds = [buildTeamRound({ team: buildTeam({ name: 'Renamed' }) })];
+
+  expect(computeStandings('patrimony', { teamRounds })[0].team.name).toBe('Renamed');
+});
