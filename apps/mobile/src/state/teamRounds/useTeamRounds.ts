@@ -1,6 +1,7 @@
 import { isFinalRound, type LiveSnapshot } from '@parciometro/domain';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
+import { useIsScreenHidden } from '@/shared/navigation/useIsScreenHidden';
 import { useActionListener, useAppDispatch, useAppSelector } from '../hooks';
 import {
   liveDataReceived,
@@ -35,6 +36,15 @@ function selectRoundSnapshot(state: RootState, round: number | null): LiveSnapsh
     : null;
 }
 
+/** A hidden screen keeps its last snapshot of the round, and catches up when it is shown. */
+function useRoundSnapshot(round: number | null): LiveSnapshot | null {
+  const isHidden = useIsScreenHidden();
+  return useAppSelector(
+    (state) => selectRoundSnapshot(state, round),
+    (previous, next) => (isHidden ? previous?.round === next?.round : previous === next),
+  );
+}
+
 /** Returns the same array for as long as `ids` has the same elements. */
 function useStableIds(ids: readonly number[]): readonly number[] {
   const [stableIds, setStableIds] = useState(ids);
@@ -53,7 +63,7 @@ export function useTeamRounds(
   const teamIds = useStableIds(requestedIds);
   const market = useAppSelector(selectMarket);
   const round = useAppSelector((state) => requestedRound ?? selectScoredRound(state));
-  const snapshot = useAppSelector((state) => selectRoundSnapshot(state, round));
+  const snapshot = useRoundSnapshot(round);
   const cachedRound = useAppSelector((state) => selectCachedRound(state, round));
   const errorsByTeamId = useAppSelector((state) => selectTeamRoundErrors(state, round));
   const ranksWithBench = useAppSelector((state) => selectSettings(state).ranksWithBench);
