@@ -1,4 +1,7 @@
 import 'react-native-get-random-values';
+// Must precede every module that defines a schema. Compiled schemas parse several times faster.
+import 'zod/compile';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { registerRootComponent } from 'expo';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from '@/app/App';
@@ -30,4 +33,6 @@ const services: Services = {
 defineMarketAlertTask(() => refreshMarketAlert(services));
 
 void preventAutoHideAsync();
+// The font loads while the store is read, so the first screen has its icons.
+void Ionicons.loadFont();
 registerRootComponent(() => <App services={services} onReady={hideSplashScreen} />);

@@ -1,4 +1,6 @@
 require('react-native-gesture-handler/jestSetup');
+// As in the app's entry point.
+require('zod/compile');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
