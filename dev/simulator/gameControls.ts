@@ -113,6 +113,7 @@ function correctFinalScore(game: Game, playerId: number): void {
   addScout(round.scouts.get(player), 'DS');
   round.result.points.set(player, computePoints(round, player));
   game.teamResults.clear();
+  game.leagueRankings.clear();
 }
 
 function getOfficialResult(game: Game, teamId: number, roundNumber: number): OfficialResult {

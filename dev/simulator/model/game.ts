@@ -58,6 +58,7 @@ export function advanceMarket(game: Game): void {
       game.season += 1;
       game.rounds = [];
       game.teamResults.clear();
+      game.leagueRankings.clear();
       openNextRound(game);
   }
 }
@@ -82,6 +83,7 @@ export function createGame(options: GameOptions = {}): Game {
     state: 'open',
     rounds: [],
     teamResults: new Map(),
+    leagueRankings: new Map(),
   };
   openNextRound(game);
   while (game.rounds.length < roundNumber || game.state !== startState) {

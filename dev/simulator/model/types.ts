@@ -82,6 +82,12 @@ export interface TeamResult {
   valueChange: number;
 }
 
+export type LeagueOrder = 'campeonato' | 'turno' | 'mes' | 'rodada' | 'patrimonio';
+
+/** By team id, in ranking order. A team without a result has no entry. */
+export type Ranking = Map<number, { position: number; total: number }>;
+export type Rankings = Record<LeagueOrder, Ranking>;
+
 export interface Game {
   seed: number;
   teamCount: number;
@@ -93,4 +99,6 @@ export interface Game {
   rounds: Round[];
   /** Cache of each requested team's consolidated results, from round 1. */
   teamResults: Map<number, TeamResult[]>;
+  /** A cache derived from `teamResults`, by league id and last round. */
+  leagueRankings: Map<string, Rankings>;
 }

@@ -5,18 +5,13 @@ import type { League } from '../data/leagues';
 import { findLastFinalRound } from '../model/game';
 import { sortDescending } from '../model/random';
 import { getLatestValue, hasTeam, listTeamResults } from '../model/teams';
-import type { Game } from '../model/types';
+import type { Game, LeagueOrder, Ranking, Rankings } from '../model/types';
 import { toDecimal, toStoredTotal } from './format';
 import { buildTeamSummary } from './teams';
 
 const PAGE_SIZE = 20;
 
 export const LEAGUE_ORDERS = ['campeonato', 'turno', 'mes', 'rodada', 'patrimonio'] as const;
-type LeagueOrder = (typeof LEAGUE_ORDERS)[number];
-
-/** By team id, in ranking order. A team without a result has no entry. */
-type Ranking = Map<number, { position: number; total: number }>;
-type Rankings = Record<LeagueOrder, Ranking>;
 
 export function listMemberIds(game: Game, league: League): number[] {
   return league.teamIds.filter((teamId) => hasTeam(game, teamId));
@@ -54,6 +49,13 @@ function computeRankings(game: Game, league: League, lastRound: number): Ranking
       getLatestValue(listTeamResults(game, teamId).slice(0, lastRound)),
     ]),
   };
+}
+
+function getRankings(game: Game, league: League, lastRound: number): Rankings {
+  const key = `${league.id}/${lastRound}`;
+  const rankings = game.leagueRankings.get(key) ?? computeRankings(game, league, lastRound);
+  game.leagueRankings.set(key, rankings);
+  return rankings;
 }
 
 function buildRow(
@@ -109,8 +111,8 @@ export function buildLeaguePage(
   const { game } = context;
   const { viewerTeamId, orderBy, page } = query;
   const lastRound = findLastFinalRound(game)?.number ?? 0;
-  const current = computeRankings(game, league, lastRound);
-  const previous = computeRankings(game, league, Math.max(0, lastRound - 1));
+  const current = getRankings(game, league, lastRound);
+  const previous = getRankings(game, league, Math.max(0, lastRound - 1));
   const orderedTeamIds = [...new Set([...current[orderBy].keys(), ...listMemberIds(game, league)])];
   return {
     liga: buildLeagueSummary(context, league),
