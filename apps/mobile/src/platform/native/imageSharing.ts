@@ -5,14 +5,13 @@ import type { ImageSharing } from '../imageSharing';
 
 export const nativeImageSharing: ImageSharing = {
   async captureView(view, { widthPx, heightPx }) {
-    // The library takes the size in points on iOS, and in pixels on Android.
+    // The library takes the size in points on iOS, and in pixels on Android. With
+    // `useRenderInContext`, iOS would crop the view to that size instead of scaling it.
     const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
     const location = await captureRef(view, {
       format: 'png',
       width: widthPx / pixelsPerUnit,
       height: heightPx / pixelsPerUnit,
-      // The default iOS method gives a blank image for a view that is taller than the screen.
-      useRenderInContext: true,
     });
     // It returns a path on iOS, and a file URL on Android.
     return Platform.OS === 'ios' ? `file://${location}` : location;
