@@ -132,6 +132,16 @@ describe('a tap on a goal alert', () => {
     expect(screen.getByRole('header', { name: 'Team 2' })).toBeOnTheScreen();
   });
 
+  test('hides a sheet that would cover the team', async () => {
+    const { pushGateway, user } = await renderWithGoalAlerts();
+    await openTab('Settings');
+    await user.press(screen.getByRole('button', { name: /^Language/ }));
+
+    await runAction(() => pushGateway.emitTap(TARGET));
+
+    expect(screen.queryByText('Português', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('opens the team from a cold start', async () => {
     await renderWithGoalAlerts({ device: { launchTarget: TARGET } });
 

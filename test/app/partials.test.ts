@@ -1,13 +1,17 @@
 import { buildMatch, buildScore, buildTeam, buildTeamRound } from '@parciometro/builders';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createElement } from 'react';
 import { RefreshControl } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { App } from '@/app/App';
+import * as effectsModule from '@/app/AppEffects';
 import * as rowLabelModule from '@/features/partials/hooks/usePartialsRowLabel';
 import { groupSaved, guestTeamMarked } from '@/state';
 
 import { createFakeServer } from '../fake-server/createFakeServer';
 import { advanceTime, renderApp } from '../support/phone';
+import { createFakeServices } from '../support/phone/createFakeServices';
 import { listRowLabels } from '../support/phone/listRowLabels';
 
 const TEAM_ROW = /^Team \d/;
@@ -207,4 +211,21 @@ describe('rendering 200 teams', () => {
 
     expect(listRenderedTeamIds()).toEqual([3]);
   });
+});
+
+test('an error in the first render hides the splash screen and offers recovery', async () => {
+  const spies = [
+    jest.spyOn(console, 'error').mockImplementation(() => {}),
+    jest.spyOn(effectsModule, 'AppEffects').mockImplementation(() => {
+      throw new Error('render failed');
+    }),
+  ];
+  const onReady = jest.fn();
+
+  render(createElement(App, { services: createFakeServices(createServer()), onReady }));
+  await advanceTime(0);
+  spies.forEach((spy) => spy.mockRestore());
+
+  expect(onReady).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ export type Preview = Awaited<ReturnType<typeof openPreview>>;
 function observePage(page: Page) {
   const pageErrors: string[] = [];
   const pendingRequests = new Set<Request>();
-  page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+  page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
   page.on('console', (message) => {
     if (message.type() === 'error') pageErrors.push(message.text());
   });

@@ -8,7 +8,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 
 interface AppProps {
   services: Services;
-  /** Called once the first screen is mounted with the stored state. */
+  /** Called once the first screen, or the error boundary in its place, is mounted. */
   onReady?: () => void;
 }
 
@@ -16,13 +16,16 @@ export function App({ services, onReady }: AppProps): ReactElement | null {
   const { store, ready } = openStore(services);
   const [isStoreReady, setIsStoreReady] = useState(false);
   useEffect(() => void ready.then(() => setIsStoreReady(true)), [ready]);
+  useEffect(() => {
+    if (isStoreReady) onReady?.();
+  }, [isStoreReady, onReady]);
 
   if (!isStoreReady) return null;
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
         <AppProviders>
-          <RootNavigator onReady={onReady} />
+          <RootNavigator />
         </AppProviders>
       </Provider>
     </ServicesContext>

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { colorScheme, useColorScheme } from 'nativewind';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from 'react';
 
 import { ThemeScope, useActiveScheme, useThemeColors } from '@/shared/styles';
 import type { Settings } from '@/state';
@@ -21,7 +21,9 @@ export function ThemeProvider({
   theme: Settings['theme'];
   children: ReactNode;
 }): ReactElement {
-  const deviceScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const { colorScheme: deviceScheme } = useColorScheme();
+  // Scroll indicators, share sheets and other system views follow the app's native appearance.
+  useLayoutEffect(() => colorScheme.set(theme), [theme]);
   return (
     <ThemeScope scheme={theme === 'system' ? deviceScheme : theme} className="flex-1 bg-background">
       <SystemAppearance />

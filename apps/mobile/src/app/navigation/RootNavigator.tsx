@@ -17,10 +17,10 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-export function RootNavigator({ onReady }: { onReady?: () => void }): ReactElement {
+export function RootNavigator(): ReactElement {
   const theme = useNavigationTheme();
   return (
-    <NavigationContainer theme={theme} onReady={onReady}>
+    <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="TeamSearch" component={TeamSearchScreen} />

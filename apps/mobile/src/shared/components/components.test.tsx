@@ -1,17 +1,24 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { AccessibilityInfo, Modal, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { LocaleProvider } from '../i18n';
 import { ConfirmSheet, DropdownChip, ErrorBoundary, ImageLoadContext, RemoteImage, Text } from '.';
+import { ReorderingCell, RowKeysContext } from './layout/ReorderingCell';
 
-function EnglishLocale({ children }: { children: ReactNode }) {
-  return <LocaleProvider locale="en">{children}</LocaleProvider>;
+function Providers({ children }: { children: ReactNode }) {
+  return (
+    <LocaleProvider locale="en">
+      <NavigationContainer>{children}</NavigationContainer>
+    </LocaleProvider>
+  );
 }
 
 async function renderComponent(element: ReactElement) {
-  render(element, { wrapper: EnglishLocale });
+  render(element, { wrapper: Providers });
   // Icons render again once their font has loaded.
   await act(async () => {});
 }
@@ -109,4 +116,45 @@ describe('RemoteImage', () => {
       expect(screen.queryAllByText('Fallback')).toHaveLength(expectedCount);
     },
   );
+});
+
+describe('ReorderingCell', () => {
+  const buildCell = (rowKeys: string[], index: number) => (
+    <RowKeysContext value={rowKeys}>
+      <ReorderingCell index={index} />
+    </RowKeysContext>
+  );
+
+  test.each([
+    ['its row changes index', ['b', 'a'], 300],
+    ['it is recycled for another row', ['a', 'b'], 0],
+  ])('declares a transition of `top` when %s', async (_, rowKeys, transitionDuration) => {
+    await renderComponent(buildCell(['a', 'b'], 0));
+
+    screen.rerender(buildCell(rowKeys, 1));
+
+    const { style } = screen.UNSAFE_getByType(Animated.View).props;
+    expect(StyleSheet.flatten(style)).toMatchObject({
+      transitionProperty: 'top',
+      transitionDuration,
+    });
+  });
+});
+
+describe('Text', () => {
+  test('has no lineHeight when isFitted', async () => {
+    await renderComponent(<Text isFitted>Label</Text>);
+
+    expect(screen.getByText('Label')).toHaveStyle({ lineHeight: undefined, fontSize: 14 });
+  });
+
+  test.each([
+    ['body', 2],
+    ['title', 1.7],
+    ['score', 1.3],
+  ])('limits the font scale of variant %s to %d', async (variant, expectedScale) => {
+    await renderComponent(<Text variant={variant}>Label</Text>);
+
+    expect(screen.getByText('Label')).toHaveProp('maxFontSizeMultiplier', expectedScale);
+  });
 });

@@ -2,7 +2,7 @@ import type { MarketStatus } from '@parciometro/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LiveLabel, Text } from '@/shared/components';
+import { LiveLabel } from '@/shared/components';
 
 interface MarketLabelProps {
   market: MarketStatus;
@@ -16,12 +16,6 @@ export function MarketLabel({ market, isStale, isLive }: MarketLabelProps): Reac
   if (isLive) {
     return <LiveLabel label={`${t('common.live')} · ${label}`} />;
   }
-  if (market.status === 'open' && !isStale) {
-    return <LiveLabel label={label} color="positive" isPulsing={false} />;
-  }
-  return (
-    <Text variant="overline" color="textSecondary" className="shrink">
-      {label}
-    </Text>
-  );
+  const isOpen = market.status === 'open' && !isStale;
+  return <LiveLabel label={label} isLive={isOpen} color="positive" isPulsing={false} />;
 }

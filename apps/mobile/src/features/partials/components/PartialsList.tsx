@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupChips } from '@/features/groups';
 import { useUnfollowTeam } from '@/features/teams';
-import { CardList, EmptyState, Notice, SectionHeading } from '@/shared/components';
+import {
+  CardList,
+  EmptyState,
+  Notice,
+  SectionHeading,
+  WithBenchCaption,
+} from '@/shared/components';
 import { selectOwnTeamId, useAppSelector } from '@/state';
 
 import { type PointsKind, usePartialsRows } from '../hooks/usePartialsRows';
 import { PartialsRow } from './PartialsRow';
-import { WithBenchCaption } from './PointsAnnotation';
 
 function ListHeading({
   round,

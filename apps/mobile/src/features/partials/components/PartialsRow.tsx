@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TeamShield, Text } from '@/shared/components';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
 import { useFormatters } from '@/shared/i18n';
 
@@ -33,9 +34,11 @@ export const PartialsRow = memo(function PartialsRow({
 }: PartialsRowProps): ReactElement {
   const { formatNumber, formatPoints } = useFormatters();
   const isNarrow = useIsNarrowLayout();
+  const hasLargeText = useHasLargeText();
   const accessibilityLabel = usePartialsRowLabel(row, pointsKind, isOwnTeam);
   const { teamId, team, position, points } = row;
   const pointsColor = pointsKind === 'projected' ? 'info' : 'textPrimary';
+  const isAnnotationBesidePoints = hasLargeText || !isNarrow;
   const annotation = (
     <PointsAnnotation
       seriesKey={`${teamId}:${round}:${pointsKind}`}
@@ -61,18 +64,22 @@ export const PartialsRow = memo(function PartialsRow({
       </Text>
       <TeamShield url={team.shieldUrl} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="rowTitle" numberOfLines={isNarrow ? 2 : 1} className="min-w-0 flex-1">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-1.5">
+          <Text
+            variant="rowTitle"
+            numberOfLines={isNarrow ? 2 : 1}
+            className={hasLargeText ? 'w-full' : 'min-w-0 flex-1'}
+          >
             {team.name}
           </Text>
-          {!isNarrow && annotation}
+          {isAnnotationBesidePoints && annotation}
           <Text variant="points" color={points === null ? 'textSecondary' : pointsColor}>
             {formatPoints(points)}
           </Text>
         </View>
         <View className="flex-row flex-wrap items-center justify-end gap-x-1.5">
           <OwnerCaption nickname={team.ownerNickname} isOwnTeam={isOwnTeam} isNarrow={isNarrow} />
-          {isNarrow && annotation}
+          {!isAnnotationBesidePoints && annotation}
           <RowStatus row={row} isFinal={pointsKind === 'final'} />
         </View>
       </View>

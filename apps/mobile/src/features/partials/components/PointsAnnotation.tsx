@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Icon, Tag, Text } from '@/shared/components';
+import { Tag, WithBenchCaption } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 
 import { useRecentPointsChange } from '../hooks/useRecentPointsChange';
@@ -25,16 +24,5 @@ export function PointsAnnotation({
   }
   return projectedPoints === points ? null : (
     <WithBenchCaption text={formatPoints(projectedPoints)} />
-  );
-}
-
-export function WithBenchCaption({ text }: { text: string }): ReactElement {
-  return (
-    <View className="flex-row items-center justify-end gap-0.5">
-      <Icon name="swap-vertical" size={12} color="info" />
-      <Text variant="caption" weight="semibold" color="info">
-        {text}
-      </Text>
-    </View>
   );
 }

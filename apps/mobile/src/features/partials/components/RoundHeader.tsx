@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { LiveCard, Pill, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
-import { selectSnapshot, useAppSelector } from '@/state';
+import { selectIsLive, selectSnapshot, useAppSelector } from '@/state';
 
 import { DeadlineCountdown, NextUpdateCountdown } from './countdowns';
 import { MarketLabel } from './MarketLabel';
@@ -83,10 +83,11 @@ function OpenMarketHeader(props: RoundHeaderProps): ReactElement {
 
 function RoundInProgressHeader(props: RoundHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const matches = useAppSelector(selectSnapshot)?.matches.filter(({ isValid }) => isValid) ?? [];
+  const allMatches = useAppSelector((state) => selectSnapshot(state)?.matches);
+  const matches = allMatches?.filter(({ isValid }) => isValid) ?? [];
   const countMatches = (status: Match['status']): number =>
     matches.filter((match) => match.status === status).length;
-  const isLive = countMatches('inPlay') > 0 && !props.isStale;
+  const isLive = useAppSelector(selectIsLive);
   const inPlayText = t('partials.header.inPlay', { count: countMatches('inPlay') });
   const progressText = t('partials.header.finished', {
     finishedCount: countMatches('finished'),

@@ -55,7 +55,7 @@ export function TeamDetailScreen({ route }: ScreenProps<'TeamDetail'>): ReactEle
       )}
       {status === 'ready' && teamRound && (
         <>
-          <TeamScoreCard teamRound={teamRound} context={context} isStale={staleness !== null} />
+          <TeamScoreCard teamRound={teamRound} />
           {teamRound.isFinal && <ScoreCorrectionsCard teamId={teamId} round={teamRound.round} />}
           <TeamLineup teamRound={teamRound} context={context} />
         </>

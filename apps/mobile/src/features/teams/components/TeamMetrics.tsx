@@ -20,7 +20,7 @@ export function TeamMetrics({ teamRound }: { teamRound: TeamRound }): ReactEleme
             : undefined
         }
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <MetricTile
           label={t('teams.detail.championship')}
           value={formatPoints(teamRound.championshipPoints)}

@@ -1,4 +1,4 @@
-import type { ScoringContext, TeamRound } from '@parciometro/domain';
+import type { TeamRound } from '@parciometro/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,20 +13,15 @@ import {
   Text,
 } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
+import { selectIsLive, useAppSelector } from '@/state';
 
-interface TeamScoreCardProps {
-  teamRound: TeamRound;
-  context: ScoringContext;
-  isStale: boolean;
-}
-
-export function TeamScoreCard({ teamRound, context, isStale }: TeamScoreCardProps): ReactElement {
+export function TeamScoreCard({ teamRound }: { teamRound: TeamRound }): ReactElement {
   const { t } = useTranslation();
   const { formatPoints, formatSignedMoney } = useFormatters();
   const { isFinal, livePoints, projectedPoints, playedCount, valueChange } = teamRound;
-  const isLive =
-    !isStale && [...context.matchesByClubId.values()].some(({ status }) => status === 'inPlay');
+  const isLive = useAppSelector(selectIsLive) && !isFinal;
   const roundText = t('common.round', { round: teamRound.round });
+  const statusText = isFinal ? t('common.finalPoints') : roundText;
   const withBenchText =
     projectedPoints === livePoints
       ? null
@@ -50,13 +45,7 @@ export function TeamScoreCard({ teamRound, context, isStale }: TeamScoreCardProp
       <TeamShield url={teamRound.team.shieldUrl} size={48} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          {isLive ? (
-            <LiveLabel />
-          ) : (
-            <Text variant="overline" color="textSecondary">
-              {isFinal ? t('common.finalPoints') : roundText}
-            </Text>
-          )}
+          <LiveLabel isLive={isLive} label={isLive ? t('common.live') : statusText} />
           {isFinal ? (
             <Text variant="caption" color="textSecondary">
               {roundText}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Entrance } from '../ui/motion';
 import { Text } from '../ui/Text';
@@ -16,9 +17,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Entrance style={CENTERED_STYLE}>
-      <View className="items-center gap-2 px-6 py-8">
+      <View className={`items-center gap-2 py-8 ${hasLargeText ? '' : 'px-6'}`}>
         <View className="mb-3 h-24 w-24 items-center justify-center rounded-pill border border-divider bg-surface">
           <Icon name={icon} size={44} color="accentText" />
         </View>

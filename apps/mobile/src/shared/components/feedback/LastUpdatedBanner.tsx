@@ -4,8 +4,15 @@ import { View } from 'react-native';
 
 import type { Staleness } from '../../api/staleness';
 import { useFormatters } from '../../i18n';
+import { CONSTRAINED_FONT_SCALE } from '../../styles/typography';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+const TEXT_PROPS = {
+  variant: 'label',
+  color: 'warning',
+  maxFontSizeMultiplier: CONSTRAINED_FONT_SCALE,
+} as const;
 
 export function LastUpdatedBanner({ staleness }: { staleness: Staleness }): ReactElement {
   const { t } = useTranslation();
@@ -24,11 +31,11 @@ export function LastUpdatedBanner({ staleness }: { staleness: Staleness }): Reac
       />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         {lastUpdatedAt !== null && (
-          <Text variant="label" weight="bold" color="warning">
+          <Text {...TEXT_PROPS} weight="bold">
             {t('common.lastUpdated', { time: formatPastTime(lastUpdatedAt) })}
           </Text>
         )}
-        <Text variant="label" weight="regular" color="warning">
+        <Text {...TEXT_PROPS} weight="regular">
           {t(`common.stalenessCauses.${cause}`)}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -18,6 +19,7 @@ export function ToastOutlet(): ReactElement | null {
   const toast = use(ToastContext);
   const setToast = useToast();
   const isFocused = useIsFocused();
+  const hasLargeText = useHasLargeText();
   if (!toast || !isFocused) {
     return null;
   }
@@ -26,10 +28,10 @@ export function ToastOutlet(): ReactElement | null {
   return (
     <Entrance style={POSITION_STYLE}>
       <View
-        className={`min-h-12 flex-row items-center gap-1 rounded-control border py-1.5 pl-3 pr-1 ${isNegative ? 'border-negative bg-negativeSubtle' : 'border-outline bg-surfaceRaised'}`}
+        className={`flex-row flex-wrap items-center justify-end gap-x-1 rounded-control border py-1.5 pl-3 pr-1 ${isNegative ? 'border-negative bg-negativeSubtle' : 'border-outline bg-surfaceRaised'}`}
       >
-        {isNegative && <Icon name="alert-circle" size={18} color="negative" />}
-        <Text variant="label" className="flex-1">
+        {isNegative && !hasLargeText && <Icon name="alert-circle" size={18} color="negative" />}
+        <Text variant="label" className={hasLargeText ? 'w-full' : 'flex-1'}>
           {message}
         </Text>
         {action && (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { TINTED_TONES, type Tone } from '../../styles/tones';
 import { AccessibleGroup } from '../ui/AccessibleGroup';
 import { Text } from '../ui/Text';
@@ -39,6 +40,8 @@ export function PlayerRow({
   ...groupProps
 }: PlayerRowProps): ReactElement {
   const caption = usePlayerCaption(player);
+  const hasLargeText = useHasLargeText();
+  const trailingView = trailing ? <View className="items-end">{trailing}</View> : null;
   const backgroundClassName = tone ? TINTED_TONES[tone].backgroundClassName : 'bg-surface';
   return (
     <AccessibleGroup
@@ -65,8 +68,9 @@ export function PlayerRow({
           )}
         </View>
         {detail}
+        {hasLargeText && trailingView}
       </View>
-      {trailing ? <View className="items-end">{trailing}</View> : null}
+      {!hasLargeText && trailingView}
     </AccessibleGroup>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,7 +10,9 @@ export function BottomSheet({
   ...panelProps
 }: SheetPanelProps & { isVisible: boolean }): ReactElement | null {
   const { isDismissible = true, onClose } = panelProps;
-  if (!isVisible) {
+  // A modal would cover a screen that an alert or an expired session opens.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) {
     return null;
   }
   // No native transition: iOS refuses to present a modal while another is still animating out.

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { ReorderingCell, RowKeysContext } from './ReorderingCell';
@@ -34,6 +35,8 @@ export function CardList<Item>({
   onEndReached,
   animatesReorder = false,
 }: CardListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const refreshControl = useRefreshControl(onRefresh);
   const rowCount = data.length;
   const hasCardHeader = Boolean(cardHeader) && rowCount > 0;
@@ -53,6 +56,7 @@ export function CardList<Item>({
   return (
     <RowKeysContext value={animatesReorder ? data.map(getKey) : []}>
       <FlashList
+        ref={listRef}
         data={data}
         // A cell is not rendered again for a new index alone, and its corners depend on the index.
         extraData={data}

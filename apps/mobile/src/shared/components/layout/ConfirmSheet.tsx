@@ -51,8 +51,8 @@ export function ConfirmSheet({
         </>
       }
     >
-      <Text color="textSecondary">{message}</Text>
       {errorMessage ? <InlineError message={errorMessage} /> : null}
+      <Text color="textSecondary">{message}</Text>
     </BottomSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { AccessibilityInfo, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Keyboard, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { useThemeColors } from '../../styles/colors';
@@ -62,6 +62,7 @@ export function DropdownChip<Value extends OptionValue>({
 
   // The library nests its menu in one accessible view, so VoiceOver cannot reach the items.
   async function openOptions(): Promise<void> {
+    Keyboard.dismiss();
     if (await AccessibilityInfo.isScreenReaderEnabled()) {
       setIsSheetVisible(true);
     } else {

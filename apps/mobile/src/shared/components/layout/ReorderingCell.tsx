@@ -1,12 +1,12 @@
 import { createContext, type ReactElement, type Ref, use, useState } from 'react';
 import type { View, ViewProps } from 'react-native';
-import Animated, { type CSSTransitionProperties, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-const REORDER_TRANSITION: CSSTransitionProperties = {
+const REORDER_DURATION_MS = 300;
+const REORDER_TRANSITION = {
   transitionProperty: 'top',
-  transitionDuration: '300ms',
   transitionTimingFunction: 'ease-in-out',
-};
+} as const;
 
 export const RowKeysContext = createContext<readonly string[]>([]);
 
@@ -23,10 +23,9 @@ export function ReorderingCell({ index, style, ...viewProps }: ReorderingCellPro
   if (cell.rowKey !== rowKey || cell.index !== index) {
     setCell({ rowKey, index, hasMoved: cell.rowKey === rowKey });
   }
+  // The transition is always declared: Reanimated records the previous `top` only while it is.
+  const transitionDuration = cell.hasMoved && !isMotionReduced ? REORDER_DURATION_MS : 0;
   return (
-    <Animated.View
-      {...viewProps}
-      style={[style, cell.hasMoved && !isMotionReduced && REORDER_TRANSITION]}
-    />
+    <Animated.View {...viewProps} style={[style, REORDER_TRANSITION, { transitionDuration }]} />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeScope } from '../../styles/ThemeScope';
 import { IconButton } from '../ui/IconButton';
@@ -8,9 +9,6 @@ import { Entrance } from '../ui/motion';
 import { Text } from '../ui/Text';
 import { DraggableSheet } from './DraggableSheet';
 import { KeyboardSafeView } from './KeyboardSafeView';
-
-const CONTENT_HEIGHT_STYLE: ViewStyle = { maxHeight: '90%' };
-const FULL_HEIGHT_STYLE: ViewStyle = { height: '90%' };
 
 export interface SheetPanelProps {
   title: string;
@@ -34,6 +32,14 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const dismiss = isDismissible ? onClose : undefined;
+  const insets = useSafeAreaInsets();
+  // Above a keyboard, a tenth of the height is less than the status bar.
+  const heightStyle: ViewStyle = {
+    maxHeight: '90%',
+    marginTop: insets.top,
+    flexShrink: 1,
+    height: isScrollable ? undefined : '90%',
+  };
   const header = (
     <View className="flex-row items-center gap-3 px-4 py-3">
       <View className="flex-1">
@@ -63,7 +69,7 @@ export function SheetPanel({
         className="absolute inset-0 bg-scrim"
       />
       <KeyboardSafeView>
-        <Entrance style={isScrollable ? CONTENT_HEIGHT_STYLE : FULL_HEIGHT_STYLE}>
+        <Entrance style={heightStyle}>
           <DraggableSheet header={header} onDismiss={dismiss}>
             {isScrollable ? (
               <ScrollView

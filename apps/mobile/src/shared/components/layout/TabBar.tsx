@@ -6,6 +6,7 @@ import { useThemeColors } from '../../styles/colors';
 import { CONSTRAINED_FONT_SCALE } from '../../styles/typography';
 import { playHaptic } from '../../utils/haptics';
 import { Icon } from '../ui/Icon';
+import { TAB_LIST_ROLE } from '../ui/selection';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -36,7 +37,7 @@ export function TabBar({
   const colors = useThemeColors();
   return (
     <View
-      accessibilityRole="tablist"
+      accessibilityRole={TAB_LIST_ROLE}
       className="flex-row border-t border-divider bg-tabBar"
       style={{ paddingBottom: insets.bottom }}
     >
@@ -53,6 +54,7 @@ export function TabBar({
             aria-selected={isSelected}
             onPress={() => {
               playHaptic('selection');
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
               navigation.navigate(route.name);
             }}
             className="min-h-14 flex-1 items-center justify-center gap-0.5 px-0.5"

@@ -10,7 +10,7 @@ export function InlineError({ message }: { message: string }): ReactElement {
   return (
     <View accessible accessibilityRole="alert" className="max-w-full flex-row items-center gap-1.5">
       <Icon name="alert-circle" size={16} color="negative" />
-      <Text variant="label" color="negative" className="shrink">
+      <Text variant="label" color="negative" className="min-w-0 shrink">
         {message}
       </Text>
     </View>

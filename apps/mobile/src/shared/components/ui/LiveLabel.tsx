@@ -10,12 +10,15 @@ const PULSE_DURATION_MS = 650;
 
 interface LiveLabelProps {
   label?: string;
+  /** False gives a secondary label without the dot. */
+  isLive?: boolean;
   color?: ColorToken;
   isPulsing?: boolean;
 }
 
 export function LiveLabel({
   label,
+  isLive = true,
   color = 'accentText',
   isPulsing = true,
 }: LiveLabelProps): ReactElement {
@@ -24,8 +27,8 @@ export function LiveLabel({
   const dot = <View className="h-2 w-2 rounded-pill" style={{ backgroundColor: colors[color] }} />;
   return (
     <View className="shrink flex-row items-center gap-1.5">
-      {isPulsing ? <Pulse durationMs={PULSE_DURATION_MS}>{dot}</Pulse> : dot}
-      <Text variant="overline" color={color} className="shrink">
+      {isLive && (isPulsing ? <Pulse durationMs={PULSE_DURATION_MS}>{dot}</Pulse> : dot)}
+      <Text variant="overline" color={isLive ? color : 'textSecondary'} className="shrink">
         {label ?? t('common.live')}
       </Text>
     </View>

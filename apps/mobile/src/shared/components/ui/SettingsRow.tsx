@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { ColorToken } from '../../styles/colors';
 import { playHaptic } from '../../utils/haptics';
@@ -28,9 +29,10 @@ function RowLabel({
   captionColor = 'textSecondary',
   isDestructive = false,
 }: RowLabelProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      <IconTile icon={icon} tone={isDestructive ? 'negative' : 'neutral'} />
+      {!hasLargeText && <IconTile icon={icon} tone={isDestructive ? 'negative' : 'neutral'} />}
       <View className="flex-1">
         <Text variant="rowTitle" color={isDestructive ? 'negative' : 'textPrimary'}>
           {title}

@@ -21,7 +21,26 @@ const WEIGHT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 const TABULAR_NUMERALS: TextStyle = { fontVariant: ['tabular-nums'] };
-const FITTED_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.5 };
+const FITTED_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
+/** The line height of the system fonts, as a multiple of the font size. */
+const NATURAL_LINE_HEIGHT = 1.18;
+/** As in the platforms' own type scales, large text grows less than small text. */
+const MAX_SCALED_FONT_SIZE = 34;
+
+function getMaxFontScale(variant: TextVariant): number {
+  const scale = MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize;
+  return Math.min(Math.max(scale, CONSTRAINED_FONT_SCALE), MAX_FONT_SCALE);
+}
+
+/**
+ * Padding replaces `lineHeight`, which React Native does not shrink with the font. In a frame that
+ * is rounded to just under that height no size fits, and the text is drawn at 4 points.
+ */
+function getFittedStyle(variant: TextVariant): TextStyle {
+  const { lineHeight, ...style } = TYPOGRAPHY[variant];
+  const paddingVertical = Math.max(lineHeight - style.fontSize * NATURAL_LINE_HEIGHT, 0) / 2;
+  return { ...style, paddingVertical, includeFontPadding: false };
+}
 
 /** False inside a view that is captured as an image, which must not depend on the font size. */
 export const FontScalingContext = createContext(true);
@@ -48,15 +67,14 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useThemeColors();
   const allowsFontScaling = use(FontScalingContext);
-  const isLarge = variant === 'score' || variant === 'screenTitle';
   return (
     <NativeText
       allowFontScaling={allowsFontScaling}
-      maxFontSizeMultiplier={isLarge ? CONSTRAINED_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...(isFitted && FITTED_PROPS)}
       {...textProps}
       style={[
-        TYPOGRAPHY[variant],
+        isFitted ? getFittedStyle(variant) : TYPOGRAPHY[variant],
         TABULAR_NUMERALS,
         { color: colors[color] },
         weight && WEIGHT_STYLES[weight],

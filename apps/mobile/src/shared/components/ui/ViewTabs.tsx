@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SelectableOption } from './SelectableOption';
-import type { OptionValue, SelectionProps } from './selection';
+import { type OptionValue, type SelectionProps, TAB_LIST_ROLE } from './selection';
 
 export function ViewTabs<Value extends OptionValue>({
   options,
@@ -10,7 +10,7 @@ export function ViewTabs<Value extends OptionValue>({
   onChange,
 }: SelectionProps<Value>): ReactElement {
   return (
-    <View accessibilityRole="tablist" className="flex-row border-b border-divider">
+    <View accessibilityRole={TAB_LIST_ROLE} className="flex-row border-b border-divider">
       {options.map((option) => (
         <SelectableOption
           key={option.label}

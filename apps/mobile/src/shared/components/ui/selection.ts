@@ -1,3 +1,8 @@
+import { Platform } from 'react-native';
+
+/** VoiceOver announces tabs only inside a `tabbar`, a role that Android rejects. */
+export const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export type OptionValue = string | number | null;
 
 export interface SelectOption<Value> {

@@ -13,6 +13,7 @@ import {
   type IconName,
   type Tone,
 } from '@/shared/components';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useFormatters } from '@/shared/i18n';
 import { useOwnershipText } from '../../hooks/useOwnershipText';
 import type { Ownership } from '../../services/playerOwnership';
@@ -43,6 +44,7 @@ export const EventRow = memo(function EventRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatSignedPoints, formatTimeOrWeekday, formatPastTime } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const club = use(ClubsContext).get(event.clubId);
   const ownershipText = useOwnershipText(ownership);
   const title = t(`round.events.types.${type}`, { name: playerName });
@@ -55,28 +57,34 @@ export const EventRow = memo(function EventRow({
     ownershipText,
     formatPastTime(event.at),
   ];
+  const description = (
+    <>
+      <Text variant="rowTitle">{title}</Text>
+      <Text variant="caption" color="textSecondary">
+        {caption}
+        {caption !== '' && ownershipText !== null && ' · '}
+        <TextSpan color={ownership.isInOwnTeam ? 'accentText' : 'textPrimary'} weight="semibold">
+          {ownershipText}
+        </TextSpan>
+      </Text>
+    </>
+  );
 
   return (
     <Touchable
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('PlayerDetail', { playerId, round })}
-      className="min-h-[54px] flex-row items-center gap-2.5 px-3 py-1.5"
+      className="min-h-[54px] justify-center px-3 py-1.5"
     >
-      <Text variant="caption" color="textTertiary" className="min-w-9">
-        {formatTimeOrWeekday(event.at)}
-      </Text>
-      <IconTile {...EVENT_ICONS[type]} size={32} isRound />
-      <View className="flex-1">
-        <Text variant="rowTitle">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {caption}
-          {caption !== '' && ownershipText !== null && ' · '}
-          <TextSpan color={ownership.isInOwnTeam ? 'accentText' : 'textPrimary'} weight="semibold">
-            {ownershipText}
-          </TextSpan>
+      <View className="flex-row items-center gap-2.5">
+        <Text variant="caption" color="textTertiary" className="min-w-9">
+          {formatTimeOrWeekday(event.at)}
         </Text>
+        <IconTile {...EVENT_ICONS[type]} size={32} isRound />
+        <View className="flex-1">{!hasLargeText && description}</View>
+        <SignedChange value={points} />
       </View>
-      <SignedChange value={points} />
+      {hasLargeText && description}
     </Touchable>
   );
 });

@@ -34,13 +34,7 @@ export function LiveMatchCard({ match, isLive }: { match: Match; isLive: boolean
   return (
     <LiveCard isLive={isLive} accessibilityLabel={accessibilityLabel}>
       <View className="-mt-1.5 flex-row items-center justify-between gap-2">
-        {isLive ? (
-          <LiveLabel />
-        ) : (
-          <Text variant="overline" color="textSecondary" className="shrink">
-            {t('round.matches.inPlay')}
-          </Text>
-        )}
+        <LiveLabel isLive={isLive} label={t(isLive ? 'common.live' : 'round.matches.inPlay')} />
         {isLive ? <ClockPill match={match} statusText={statusText} /> : <Pill label={statusText} />}
       </View>
       <View className="-mb-1.5 flex-row items-center gap-2">

@@ -37,7 +37,7 @@ export function PlayerSummary({ detail }: { detail: PlayerDetail }): ReactElemen
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <MetricTile
           label={t('round.player.points')}
           value={formatPoints(score?.points ?? null)}
