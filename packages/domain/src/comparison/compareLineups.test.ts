@@ -17,12 +17,16 @@ const listPairIds = ({ differingPairs }) =>
 
 test('counts a player of both sides as common', () => {
   const comparison = compareSelections(
-    [{ points: 7 }, {}, {}],
+    [{ points: 7 }, { points: 2 }, { points: 3 }],
     { lineup: [1, 2] },
     { lineup: [1, 3] },
   );
 
-  expect(comparison.commonPoints).toBe(7);
+  expect(comparison).toMatchObject({
+    commonPoints: 7,
+    ownDifferingPoints: 2,
+    opponentDifferingPoints: 3,
+  });
 });
 
 test('pairs a captain of one side only with himself, as a difference', () => {
@@ -35,6 +39,19 @@ test('pairs a captain of one side only with himself, as a difference', () => {
   expect(listPairIds(comparison)).toEqual([
     [1, 1],
     [2, 3],
+  ]);
+});
+
+test('pairs two shared players with themselves when each side has one as captain', () => {
+  const comparison = compareSelections(
+    [{}, {}],
+    { lineup: [2, 1], captainId: 1 },
+    { lineup: [1, 2], captainId: 2 },
+  );
+
+  expect(listPairIds(comparison)).toEqual([
+    [1, 1],
+    [2, 2],
   ]);
 });
 

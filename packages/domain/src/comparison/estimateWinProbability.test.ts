@@ -66,21 +66,27 @@ test('counts projected substitutions', () => {
   ).toBe(0.99);
 });
 
-test('expects a quarter of the average in the middle of the second half', () => {
-  const { context } = buildScoredLineup([{ points: 1, match: 'inPlay' }, { points: 0 }]);
-  const match = buildMatch({
-    status: 'inPlay',
-    period: 'secondHalf',
-    periodStartedAt: '2026-08-23T20:00:00Z',
-  });
-  const secondHalfContext = { ...context, matchesByClubId: indexMatchesByClubId([match]) };
+const HALF_STARTED_AT = '2026-08-23T20:00:00Z';
 
-  expect(
-    estimateWinProbability(
+test.each([
+  [3.5, 'firstHalf', HALF_STARTED_AT],
+  [2, 'halfTime', null],
+  [2, null, null],
+  [1.5, 'secondHalf', HALF_STARTED_AT],
+  [1, 'secondHalf', null],
+])(
+  'at 20:12, expects %d of an average of 4 in the period %s that started at %s',
+  (expectedPoints, period, periodStartedAt) => {
+    const { context } = buildScoredLineup([{ match: 'inPlay' }, { points: expectedPoints }]);
+    const match = buildMatch({ homeClubId: 3, status: 'inPlay', period, periodStartedAt });
+
+    const probability = estimateWinProbability(
       buildSelection([1]),
       buildSelection([2]),
-      secondHalfContext,
-      Date.parse('2026-08-23T20:24:00Z'),
-    ),
-  ).toBe(0.5);
-});
+      { ...context, matchesByClubId: indexMatchesByClubId([match]) },
+      Date.parse('2026-08-23T20:12:00Z'),
+    );
+
+    expect(probability).toBe(0.5);
+  },
+);

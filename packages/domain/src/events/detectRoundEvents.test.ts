@@ -93,6 +93,10 @@ test('detects nothing in the first poll of a round that was never read', () => {
   ).toEqual([]);
 });
 
+test('detects nothing for a player whose match does not count', () => {
+  expect(detectEvents({ matches: [buildMatch({ isValid: false })] })).toEqual([]);
+});
+
 test.each([-1, 2_000_000_000])('ignores the implausible goal count %d', (count) => {
   expect(detectGoalSequence([0, count, 0])).toEqual([]);
 });
