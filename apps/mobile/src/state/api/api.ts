@@ -7,7 +7,7 @@ const REFETCH_AGE_SECONDS = 60;
 
 const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, { dispatch }) => {
   try {
-    return { data: await dispatch(requestJson(request)) };
+    return { data: await dispatch<Promise<unknown>>(requestJson(request)) };
   } catch (error) {
     return { error: toApiError(error) };
   }

@@ -14,10 +14,14 @@ import {
   openStore,
   selectFollowedTeamIds,
   selectStorageFailure,
+  selectAccount,
+  startSession,
 } from '..';
+import storedStateV1 from '../../../../../test/fixtures/storedStateV1.json';
 import { streamUpdateReceived } from '../live/liveSlice';
 import { signedIn } from '../session/sessionActions';
 import { teamRoundsReceived } from '../teamRounds/teamRoundsSlice';
+import { parsePersistedText } from './parsePersistedText';
 
 const TEAMS_KEY = 'userData:followedTeams';
 const readItem = AsyncStorage.getItem.getMockImplementation();
@@ -29,9 +33,9 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-async function launchStore() {
+async function launchStore(tokenStore = {}) {
   const handle = openStore({
-    tokenStore: { readToken: async () => null, deleteToken: async () => {} },
+    tokenStore: { readToken: async () => null, deleteToken: async () => {}, ...tokenStore },
   });
   await jest.advanceTimersByTimeAsync(120_000);
   await handle.ready;
@@ -69,6 +73,24 @@ test('restores followed teams', async () => {
   await storeFollowedTeam(7);
 
   expect(await readFollowedTeamIds()).toEqual([7]);
+});
+
+// Installed apps hold this text, so a schema change needs a migration, not an edit of the fixture.
+describe('format version 1', () => {
+  test.each(Object.entries(storedStateV1))('restores every field of %s', async (key, text) => {
+    await AsyncStorage.multiSet(Object.entries(storedStateV1));
+
+    const { store } = await launchStore();
+
+    expect(store.getState()[key.replace('userData:', '')]).toEqual(parsePersistedText(text));
+  });
+
+  test('has a fixture entry for every user data key', async () => {
+    await launchStore();
+
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('userData:'));
+    expect(keys.sort()).toEqual(Object.keys(storedStateV1));
+  });
 });
 
 test('waits for a slow read', async () => {
@@ -160,6 +182,16 @@ test('keeps followed teams when the cache is corrupt', async () => {
   );
 
   expect(await readFollowedTeamIds()).toEqual([7]);
+});
+
+test("removes the previous account before it stores another account's token", async () => {
+  const { store, persistor } = await launchStore({ writeToken: () => new Promise(() => {}) });
+  store.dispatch(signedIn(buildSession()));
+  await persistor.flush();
+
+  void store.dispatch(startSession(buildSession({ team: buildTeam({ teamId: 2 }) })));
+
+  expect(selectAccount((await launchStore()).store.getState())).toBeNull();
 });
 
 test('never stores the session token', async () => {

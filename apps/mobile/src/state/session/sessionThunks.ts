@@ -26,8 +26,9 @@ function removeAccountData(): AppThunk {
 /** Stores the session, follows the user's team and imports their leagues. */
 export function startSession(session: Session): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStore }) => {
-    await tokenStore.writeToken(session.token);
+    // In this order, an interrupted sign-in never leaves one account with another's token.
     if (selectAccount(getState())?.gameTeamId !== session.gameTeamId) dispatch(removeAccountData());
+    await tokenStore.writeToken(session.token);
     dispatch(signedIn(session));
     dispatch(followTeams([session.team], 'login'));
     // A failed import does not fail the sign-in: the Leagues tab imports again.
