@@ -1,6 +1,7 @@
 import { buildLineupPlayers, buildMarketStatus } from '@parciometro/builders';
 import { screen } from '@testing-library/react-native';
-import { getButton, pressButtons, renderLineupEditor } from '../support/phone/renderLineupEditor';
+import { getButton, pressButtons } from '../support/phone/buttons';
+import { renderLineupEditor } from '../support/phone/renderLineupEditor';
 
 test('acceptance check 8: Lineup while open', async () => {
   const players = buildLineupPlayers([{ playerId: 25, price: 17.35 }]);

@@ -185,6 +185,15 @@ describe('import', () => {
     expect(screen.getByText('You already have everything in this file.')).toBeOnTheScreen();
   });
 
+  test('closes the error sheet before the picker opens again', async () => {
+    const { user, services } = await pickFile(buildFile('{'));
+    services.fileTransfer.pickJsonFile.mockReturnValue(new Promise(() => {}));
+
+    await user.press(screen.getByLabelText('Choose another file'));
+
+    expect(screen.queryByText('Could not import')).not.toBeOnTheScreen();
+  });
+
   const manyTeams = Array.from({ length: 201 }, (_, index) => buildTeam({ teamId: index + 1 }));
   const rejectRead = () => Promise.reject(new Error('read failed'));
 

@@ -1,5 +1,5 @@
 import {
-  buildMarketStatus,
+  buildMarketAfterRound,
   buildMatch,
   buildPlayer,
   buildScore,
@@ -8,15 +8,12 @@ import {
 } from '@parciometro/builders';
 import { correctionsResponseSchema } from '@parciometro/contract';
 import { screen } from '@testing-library/react-native';
+import { guestTeamMarked } from '@/state';
 import { createFakeServer } from '../fake-server/createFakeServer';
 import { advanceTime, renderApp, setOnline } from '../support/phone';
+import { listRowLabels } from '../support/phone/listRowLabels';
 
-const OPEN_MARKET = buildMarketStatus({
-  status: 'open',
-  round: 25,
-  lastFinalRound: 24,
-  closesAt: '2026-08-29T19:00:00.000Z',
-});
+const OPEN_MARKET = buildMarketAfterRound(24);
 const SCORES = [
   buildScore({ playerId: 1, points: 9 }),
   buildScore({ playerId: 2, points: 4 }),
@@ -72,6 +69,26 @@ describe('Compare', () => {
     expect(await screen.findByLabelText('Tigre, 13.0 points, 2 of 12 played')).toBeOnTheScreen();
   });
 
+  test('searches the followed teams while offline', async () => {
+    const { user } = await renderRoute('Compare', { teamId: 1 });
+    await setOnline(false);
+
+    await user.paste(screen.getByLabelText('Search for any team'), ' OWNER  2');
+
+    expect(screen.getByLabelText('Team 2, Owner 2')).toBeOnTheScreen();
+  });
+
+  test("offers the user's team as the first opponent", async () => {
+    const app = await renderApp({
+      followedTeams: [1, 2, 3].map((teamId) => buildTeam({ teamId })),
+      actions: [guestTeamMarked(3)],
+    });
+
+    await app.navigate('Compare', { teamId: 1 });
+
+    expect(listRowLabels(/, Owner \d$/)).toEqual(['Team 3, Owner 3', 'Team 2, Owner 2']);
+  });
+
   test('separates differing from common players', async () => {
     await renderRoute('Compare', { teamId: 1, opponentId: 2 });
 
@@ -95,6 +112,13 @@ describe('Compare', () => {
     await screen.findByText('1 different');
 
     expect(screen.queryByText('Chance of winning')).toBeNull();
+  });
+
+  test('reads "did not play" for an absent starter of a final round', async () => {
+    const teamRounds = [OWN_TEAM_ROUND, OPPONENT_TEAM_ROUND].map(buildFinalRound);
+    await renderRoute('Compare', { teamId: 1, opponentId: 2 }, { market: OPEN_MARKET, teamRounds });
+
+    expect(await screen.findByLabelText(/^Player 3, .*did not play/i)).toBeOnTheScreen();
   });
 
   test('keeps one side when the other fails to load', async () => {

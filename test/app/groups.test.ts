@@ -1,8 +1,14 @@
-import { buildMarketStatus, buildTeam, buildTeamRound } from '@parciometro/builders';
+import {
+  buildMarketStatus,
+  buildRoundResults,
+  buildTeam,
+  buildTeamRound,
+} from '@parciometro/builders';
 import { screen } from '@testing-library/react-native';
 import { groupSaved, guestTeamMarked, selectFollowedTeamIds, selectGroups } from '@/state';
 import { createFakeServer } from '../fake-server/createFakeServer';
 import { openTab, renderApp } from '../support/phone';
+import { pressButtons } from '../support/phone/buttons';
 import { listRowLabels } from '../support/phone/listRowLabels';
 import { buildScores } from '../support/phone/renderLeague';
 
@@ -24,54 +30,53 @@ async function renderGroups({ actions = [groupSaved(FAMILY)], serverData = {} } 
     scores: buildScores(4, 10),
     ...serverData,
   });
-  const app = await renderApp({
+  return renderApp({
     server,
     actions,
     followedTeams: TEAM_IDS.map((teamId) => buildTeam({ teamId })),
   });
-  async function pressButtons(...names) {
-    for (const name of names) await app.user.press(await screen.findByRole('button', { name }));
-  }
-  return { ...app, pressButtons, getGroups: () => selectGroups(app.store.getState()) };
 }
+
+const getGroups = ({ store }) => selectGroups(store.getState());
 
 describe('editor', () => {
   test('creates a group with a trimmed name, and filters Partials by it', async () => {
-    const { user, pressButtons } = await renderGroups({ actions: [] });
+    const app = await renderGroups({ actions: [] });
 
-    await pressButtons('New group');
-    await user.type(screen.getByLabelText('Group name'), ' Office ');
-    await user.press(screen.getByRole('checkbox', { name: 'Team 3, Owner 3' }));
-    await pressButtons('Save');
+    await pressButtons(app, 'New group');
+    await app.user.type(screen.getByLabelText('Group name'), ' Office ');
+    await app.user.press(screen.getByRole('checkbox', { name: 'Team 3, Owner 3' }));
+    await pressButtons(app, 'Save');
 
     expect(screen.getByRole('button', { name: 'Office, 1 team' })).toBeSelected();
     expect(listRowLabels(TEAM_ROW)).toEqual(['Team 3, 0.0 points, 0 of 12 played']);
   });
 
   test.each(['   ', 'a'.repeat(41)])('rejects the name "%s"', async (name) => {
-    const { user, pressButtons, getGroups } = await renderGroups({ actions: [] });
+    const app = await renderGroups({ actions: [] });
 
-    await pressButtons('New group', 'Select all');
-    await user.paste(screen.getByLabelText('Group name'), name);
-    await pressButtons('Save');
+    await pressButtons(app, 'New group', 'Select all');
+    await app.user.paste(screen.getByLabelText('Group name'), name);
+    await pressButtons(app, 'Save');
 
     expect(screen.getByText('Enter a name of 1 to 40 characters.')).toBeOnTheScreen();
-    expect(getGroups()).toEqual([]);
+    expect(getGroups(app)).toEqual([]);
   });
 
   test('rejects a group without teams', async () => {
-    const { pressButtons, getGroups } = await renderGroups();
+    const app = await renderGroups();
 
-    await pressButtons('Family, 2 teams', 'Edit group', 'Select all', 'Clear', 'Save');
+    await pressButtons(app, 'Family, 2 teams', 'Edit group', 'Select all', 'Clear', 'Save');
 
     expect(screen.getByText('Pick at least one team.')).toBeOnTheScreen();
-    expect(getGroups()).toEqual([FAMILY]);
+    expect(getGroups(app)).toEqual([FAMILY]);
   });
 
   test('asks before it discards changes, and keeps them on "Keep editing"', async () => {
-    const { pressButtons, getGroups } = await renderGroups();
+    const app = await renderGroups();
 
     await pressButtons(
+      app,
       'Family, 2 teams',
       'Edit group',
       'Select all',
@@ -80,16 +85,16 @@ describe('editor', () => {
       'Save',
     );
 
-    expect(getGroups()).toEqual([{ ...FAMILY, teamIds: [1, 2, 3, 4] }]);
+    expect(getGroups(app)).toEqual([{ ...FAMILY, teamIds: [1, 2, 3, 4] }]);
   });
 
   test('deletes a group and keeps its teams followed', async () => {
-    const { store, pressButtons, getGroups } = await renderGroups();
+    const app = await renderGroups();
 
-    await pressButtons('Family, 2 teams', 'Edit group', 'Delete', 'Delete only the group');
+    await pressButtons(app, 'Family, 2 teams', 'Edit group', 'Delete', 'Delete only the group');
 
-    expect(getGroups()).toEqual([]);
-    expect(selectFollowedTeamIds(store.getState())).toEqual([1, 2, 3, 4]);
+    expect(getGroups(app)).toEqual([]);
+    expect(selectFollowedTeamIds(app.store.getState())).toEqual([1, 2, 3, 4]);
   });
 
   test("unfollows a deleted group's teams, except the user's and those of other groups", async () => {
@@ -99,19 +104,26 @@ describe('editor', () => {
       name: 'Office',
       teamIds: [2, 3, 4],
     };
-    const { store, pressButtons } = await renderGroups({
+    const app = await renderGroups({
       actions: [groupSaved(FAMILY), groupSaved(office), guestTeamMarked(3)],
     });
 
-    await pressButtons('Office, 3 teams', 'Edit group', 'Delete', 'Delete and unfollow 1 team');
+    await pressButtons(
+      app,
+      'Office, 3 teams',
+      'Edit group',
+      'Delete',
+      'Delete and unfollow 1 team',
+    );
 
-    expect(selectFollowedTeamIds(store.getState())).toEqual([1, 2, 3]);
+    expect(selectFollowedTeamIds(app.store.getState())).toEqual([1, 2, 3]);
   });
 
   test('returns to Partials when a group is deleted from its table', async () => {
-    const { pressButtons } = await renderGroups();
+    const app = await renderGroups();
 
     await pressButtons(
+      app,
       'Family, 2 teams',
       'Open table',
       'More options',
@@ -136,9 +148,9 @@ describe('table', () => {
   };
 
   test('opens on the round in progress, without a sign-in', async () => {
-    const { pressButtons } = await renderGroups();
+    const app = await renderGroups();
 
-    await pressButtons('Family, 2 teams', 'Open table');
+    await pressButtons(app, 'Family, 2 teams', 'Open table');
 
     expect(listRowLabels(TEAM_ROW)).toEqual([
       'Team 2, position 1, 10.0 points, 1 of 12 played',
@@ -147,17 +159,17 @@ describe('table', () => {
   });
 
   test('adds the live points to the championship totals', async () => {
-    const { pressButtons } = await renderGroups();
+    const app = await renderGroups();
 
-    await pressButtons('Family, 2 teams', 'Open table', 'Championship');
+    await pressButtons(app, 'Family, 2 teams', 'Open table', 'Championship');
 
     expect(screen.getByLabelText(/^Team 2, position 1, up 1, 1,008.0 points/)).toBeOnTheScreen();
   });
 
   test('compares a final round with the one before it', async () => {
-    const { pressButtons } = await renderGroups({ serverData: finalRound });
+    const app = await renderGroups({ serverData: finalRound });
 
-    await pressButtons('Family, 2 teams', 'Open table');
+    await pressButtons(app, 'Family, 2 teams', 'Open table');
 
     expect(
       await screen.findByLabelText('Team 2, position 1, up 1, 80.0 points, value change −C$ 1.00'),
@@ -166,33 +178,47 @@ describe('table', () => {
   });
 
   test('ranks by patrimony', async () => {
-    const { pressButtons } = await renderGroups({ serverData: finalRound });
+    const app = await renderGroups({ serverData: finalRound });
 
-    await pressButtons('Family, 2 teams', 'Open table', 'Patrimony');
+    await pressButtons(app, 'Family, 2 teams', 'Open table', 'Patrimony');
 
     expect(
       screen.getByLabelText('Team 1, position 1, up 1, C$ 112.00, value change +C$ 5.00'),
     ).toBeOnTheScreen();
   });
 
+  test('shows the patrimony of the last final round during a round', async () => {
+    const teamRounds = [
+      ...buildRoundResults(23, { 1: 40 }, { value: 112, valueChange: 5 }),
+      buildTeamRound({ lineup: [], value: 112 }),
+    ];
+    const app = await renderGroups({ serverData: { teamRounds } });
+
+    await pressButtons(app, 'Family, 2 teams', 'Open table', 'Patrimony');
+
+    expect(
+      screen.getByLabelText('Team 1, position 1, C$ 112.00, value change +C$ 5.00'),
+    ).toBeOnTheScreen();
+  });
+
   test('enables "Cheer or jinx" once a guest marks their team', async () => {
-    const { user, pressButtons } = await renderGroups();
-    await pressButtons('Family, 2 teams', 'Open table');
+    const app = await renderGroups();
+    await pressButtons(app, 'Family, 2 teams', 'Open table');
     await openTab('Cheer or jinx');
 
-    await pressButtons('Mark my team');
-    await user.press(screen.getByRole('checkbox', { name: 'Team 1, Owner 1' }));
+    await pressButtons(app, 'Mark my team');
+    await app.user.press(screen.getByRole('checkbox', { name: 'Team 1, Owner 1' }));
 
     expect(screen.getByLabelText(/^6.0 points to catch #1, Team 2/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Difference, −6.0')).toBeOnTheScreen();
   });
 
   test('offers the editor for a group whose teams were all unfollowed', async () => {
-    const { pressButtons } = await renderGroups({
+    const app = await renderGroups({
       actions: [groupSaved({ ...FAMILY, teamIds: [99] })],
     });
 
-    await pressButtons('Family, No teams', 'Open table');
+    await pressButtons(app, 'Family, No teams', 'Open table');
 
     expect(screen.getByText('This group has no teams')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Edit group' })).toBeOnTheScreen();

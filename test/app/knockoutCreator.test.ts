@@ -9,14 +9,11 @@ import { screen } from '@testing-library/react-native';
 import { groupSaved, knockoutSaved, selectFollowedTeamIds, selectKnockouts } from '@/state';
 import { createFakeServer } from '../fake-server/createFakeServer';
 import { advanceTime, openTab, renderApp, setOnline } from '../support/phone';
+import { pressButtons } from '../support/phone/buttons';
 import { renderBracket } from '../support/phone/renderBracket';
 
 const buildUuid = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 const getKnockouts = ({ store }) => selectKnockouts(store.getState());
-
-async function pressButtons({ user }, ...labels) {
-  for (const label of labels) await user.press(await screen.findByLabelText(label));
-}
 
 async function openCreator({ teamCount = 4, ...options } = {}) {
   const followedTeams = Array.from({ length: teamCount }, (_, index) =>
@@ -61,7 +58,8 @@ describe('teams', () => {
 
     await pressButtons(app, 'Choose teams');
     await app.user.paste(screen.getByLabelText('Search any team'), 'tigre');
-    await pressButtons(app, 'Tigres, Owner 9', 'Done', 'Generate bracket');
+    await app.user.press(await screen.findByLabelText('Tigres, Owner 9'));
+    await pressButtons(app, 'Done', 'Generate bracket');
 
     expect(getKnockouts(app)[0].seeding).toEqual([1, 2, 3, 9]);
     expect(selectFollowedTeamIds(app.store.getState())).toEqual([1, 2, 3]);
@@ -215,7 +213,9 @@ describe('leaving and editing', () => {
     const knockout = buildKnockout({ startRound: 25 });
     const app = await renderBracket({ knockout });
 
-    await pressButtons(app, 'More options', 'Edit', 'Start round: 25', 'Round 27', 'Save');
+    await pressButtons(app, 'More options', 'Edit', 'Start round: 25');
+    await app.user.press(await screen.findByLabelText('Round 27'));
+    await pressButtons(app, 'Save');
 
     expect(await screen.findByText('4 teams · Rounds 27 to 28')).toBeOnTheScreen();
     expect(getKnockouts(app)).toMatchObject([{ id: knockout.id }]);

@@ -1,7 +1,7 @@
 import {
   buildLeague,
   buildMarketPlayer,
-  buildMarketStatus,
+  buildMarketAfterRound,
   buildMatch,
   buildScore,
   buildTeam,
@@ -18,12 +18,7 @@ import {
   renderLeagueDetail,
 } from '../support/phone/renderLeague';
 
-const OPEN_MARKET = buildMarketStatus({
-  status: 'open',
-  round: 25,
-  lastFinalRound: 24,
-  closesAt: '2026-08-29T18:59:00.000Z',
-});
+const OPEN_MARKET = buildMarketAfterRound(24);
 
 describe('Leagues tab', () => {
   const league = {
@@ -120,11 +115,11 @@ describe('Add all', () => {
   });
 
   test('cuts a long league name to a group name without splitting an emoji', async () => {
-    const app = await renderLeagueDetail({ league: { name: `${'a'.repeat(39)}🏆` } });
+    const app = await renderLeagueDetail({ league: { name: `${'a'.repeat(39)}🏆🏆` } });
 
     await pressAddAll(app);
 
-    expect(selectGroups(app.store.getState())[0].name).toBe('a'.repeat(39));
+    expect(selectGroups(app.store.getState())[0].name).toBe(`${'a'.repeat(39)}🏆`);
   });
 
   test('adds no team and no group past the limit, and says how many fit', async () => {

@@ -1,13 +1,9 @@
 import { buildLineupDraft, buildLineupPlayers } from '@parciometro/builders';
 import { screen } from '@testing-library/react-native';
-import { advanceTime, setOnline, type RenderedApp } from '../support/phone';
+import { advanceTime, setAppState, setOnline, type RenderedApp } from '../support/phone';
 import { listRowLabels } from '../support/phone/listRowLabels';
-import {
-  getButton,
-  OPEN_MARKET,
-  pressButtons,
-  renderLineupEditor,
-} from '../support/phone/renderLineupEditor';
+import { getButton, pressButtons } from '../support/phone/buttons';
+import { OPEN_MARKET, renderLineupEditor } from '../support/phone/renderLineupEditor';
 
 async function selectOption(app: RenderedApp, chipName: RegExp, optionLabel: string) {
   await pressButtons(app, chipName);
@@ -32,6 +28,16 @@ describe('editor', () => {
     });
 
     expect(getButton('Player 1, Goalkeeper, C$ 5.00, Injured')).toBeOnTheScreen();
+  });
+
+  test('reads the lineup again on return to the foreground', async () => {
+    const app = await renderLineupEditor();
+    await setAppState('background');
+    app.fakeLineup.savedDraft = buildLineupDraft({ captainId: 6 });
+
+    await setAppState('active');
+
+    expect(await screen.findByLabelText(/^Player 6, .*Captain$/)).toBeOnTheScreen();
   });
 
   test('keeps the players who fit a new formation and names the others', async () => {
@@ -190,6 +196,16 @@ describe('player picker', () => {
 
     expect(screen.getByLabelText('Price limit, C$ 5.00')).toBeOnTheScreen();
     expect(listCandidateNames()).toEqual(['Caio']);
+  });
+
+  test('shows a change of availability on return to the foreground', async () => {
+    const { server } = await renderPicker();
+    await setAppState('background');
+    server.update({ players: buildLineupPlayers([{ playerId: 25, availability: 'injured' }]) });
+
+    await setAppState('active');
+
+    expect(await screen.findByLabelText(/^Player 25, Injured/)).toBeOnTheScreen();
   });
 
   test('disables picking when the phone goes offline', async () => {

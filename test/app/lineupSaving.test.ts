@@ -3,11 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { startSession } from '@/state';
 import { FakeApiError } from '../fake-server/createFakeServer';
 import { advanceTime, restartApp, type RenderedApp } from '../support/phone';
+import { getButton, pressButtons } from '../support/phone/buttons';
 import {
-  getButton,
   OPEN_MARKET,
   openLineupEditor,
-  pressButtons,
   renderLineupEditor,
 } from '../support/phone/renderLineupEditor';
 

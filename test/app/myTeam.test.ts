@@ -10,12 +10,8 @@ import { createFakeServer } from '../fake-server/createFakeServer';
 import type { FakeData } from '../fake-server/fakeData';
 import { serveLineup, serveTeamHistory } from '../fake-server/routes/lineup';
 import { advanceTime, openTab, renderApp, restartApp } from '../support/phone';
-import {
-  getButton,
-  OPEN_MARKET,
-  pressButtons,
-  renderLineupEditor,
-} from '../support/phone/renderLineupEditor';
+import { getButton, pressButtons } from '../support/phone/buttons';
+import { OPEN_MARKET, renderLineupEditor } from '../support/phone/renderLineupEditor';
 
 const HISTORY: TeamHistoryResponse = [
   { round: 22, finalPoints: 50, value: 107.07, valueChange: 1 },

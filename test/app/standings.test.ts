@@ -1,4 +1,5 @@
 import {
+  buildMarketAfterRound,
   buildMarketStatus,
   buildMatch,
   buildScore,
@@ -9,26 +10,16 @@ import { FlashList } from '@shopify/flash-list';
 import { act, screen } from '@testing-library/react-native';
 import * as labelModule from '@/features/leagues/hooks/useStandingLabels';
 import { advanceTime, restartApp } from '../support/phone';
+import { pressButtons } from '../support/phone/buttons';
 import { listRowLabels } from '../support/phone/listRowLabels';
 import { buildLeagueRows, buildScores, renderLeagueDetail } from '../support/phone/renderLeague';
 
 const TEAM_ROW = /^Team \d/;
 const STANDINGS_PATH = '/leagues/league-1/standings';
-const OPEN_MARKET = buildMarketStatus({
-  status: 'open',
-  round: 25,
-  lastFinalRound: 24,
-  closesAt: '2026-08-29T18:59:00.000Z',
-});
-
-async function pressButton({ user }, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
+const OPEN_MARKET = buildMarketAfterRound(24);
 
 async function pickRound(app, label) {
-  await pressButton(app, 'Round');
-  await pressButton(app, /choose another/);
+  await pressButtons(app, 'Round', /choose another/);
   await app.user.press(await screen.findByLabelText(label));
   await advanceTime(0);
 }
@@ -50,7 +41,7 @@ describe('during a round', () => {
     async (filter) => {
       const app = await renderLeagueDetail({ serverData });
 
-      await pressButton(app, filter);
+      await pressButtons(app, filter);
 
       expect(listRowLabels(TEAM_ROW)).toEqual([
         'Team 2, position 1, up 1, 1,009.0 points, 10.0 in the round, 1 of 12 played',
@@ -62,7 +53,7 @@ describe('during a round', () => {
   test('Round ranks the round in progress', async () => {
     const app = await renderLeagueDetail({ serverData });
 
-    await pressButton(app, 'Round');
+    await pressButtons(app, 'Round');
 
     expect(listRowLabels(TEAM_ROW)).toEqual([
       'Team 2, position 1, 10.0 points, 1 of 12 played',
@@ -75,7 +66,7 @@ describe('during a round', () => {
       serverData: { ...serverData, market: buildMarketStatus({ isFirstRoundOfMonth: true }) },
     });
 
-    await pressButton(app, 'Month');
+    await pressButtons(app, 'Month');
 
     expect(screen.getByLabelText(/^Team 2, position 1, 10.0 points/)).toBeOnTheScreen();
   });
@@ -83,7 +74,7 @@ describe('during a round', () => {
   test('Patrimony takes no live points', async () => {
     const app = await renderLeagueDetail({ serverData });
 
-    await pressButton(app, 'Patrimony');
+    await pressButtons(app, 'Patrimony');
 
     expect(listRowLabels(TEAM_ROW)).toEqual([
       'Team 1, position 1, C$ 1,000.00, your team',
@@ -100,26 +91,31 @@ describe('during a round', () => {
     });
     expect(screen.getByText('No captain bonus')).toBeOnTheScreen();
 
-    await pressButton(app, /^Team 1, .* 50.0 in the round/);
+    await pressButtons(app, /^Team 1, .* 50.0 in the round/);
 
     expect(screen.getByText('55.0')).toBeOnTheScreen();
   });
 
+  const benchData = {
+    teamRounds: [
+      buildTeamRound({ teamId: 1, lineup: [1] }),
+      buildTeamRound({ teamId: 2, lineup: [6], reserves: [16] }),
+    ],
+    scores: [buildScore({ playerId: 1, points: 4 }), buildScore({ playerId: 16, points: 14.1 })],
+    matches: [buildMatch({ status: 'finished' })],
+  };
+
+  test('shows the points with the bench where they differ', async () => {
+    await renderLeagueDetail({ serverData: benchData });
+
+    expect(listRowLabels(/With bench/)).toEqual([
+      'Team 2, position 2, 999.0 points, 0.0 in the round, 0 of 12 played, With bench 14.1',
+    ]);
+    expect(screen.getByText('+14.1')).toBeOnTheScreen();
+  });
+
   test('ranks with the bench, and says so, when that setting is on', async () => {
-    await renderLeagueDetail({
-      settings: { ranksWithBench: true },
-      serverData: {
-        teamRounds: [
-          buildTeamRound({ teamId: 1, lineup: [1] }),
-          buildTeamRound({ teamId: 2, lineup: [6], reserves: [16] }),
-        ],
-        scores: [
-          buildScore({ playerId: 1, points: 4 }),
-          buildScore({ playerId: 16, points: 14.1 }),
-        ],
-        matches: [buildMatch({ status: 'finished' })],
-      },
-    });
+    await renderLeagueDetail({ settings: { ranksWithBench: true }, serverData: benchData });
 
     expect(
       screen.getByLabelText(/^Team 2, position 1, up 1, 1,013.1 points with bench/),
@@ -132,7 +128,7 @@ describe('during a round', () => {
       serverData: { teamRounds: [buildTeamRound({ teamId: 1, lineup: [] })] },
     });
 
-    await pressButton(app, 'Round');
+    await pressButtons(app, 'Round');
 
     expect(listRowLabels(TEAM_ROW)).toEqual([
       'Team 1, No lineup, your team',
@@ -144,7 +140,7 @@ describe('during a round', () => {
     const app = await renderLeagueDetail({ serverData: { ...serverData, teamRounds: [] } });
     app.server.update({ teamRounds: [buildTeamRound({ teamId: 2, lineup: [2] })] });
 
-    await pressButton(app, 'Try again');
+    await pressButtons(app, 'Try again');
 
     expect(screen.getByLabelText(/^Team 2, .* 10.0 in the round/)).toBeOnTheScreen();
     expect(screen.getByText('The points of 1 team for this round did not load.')).toBeOnTheScreen();
@@ -159,6 +155,24 @@ describe('during a round', () => {
 
     expect(renderSpy.mock.calls.map(([row]) => row.teamId)).toEqual([1]);
     renderSpy.mockRestore();
+  });
+
+  test('does not say "live" between matches', async () => {
+    await renderLeagueDetail({ serverData: { matches: [buildMatch({ status: 'finished' })] } });
+
+    expect(screen.getByText('2 teams · Round 24 in progress')).toBeOnTheScreen();
+  });
+
+  test("opens the cached live table during the game's maintenance", async () => {
+    const app = await renderLeagueDetail({ serverData });
+    await pressButtons(app, 'Back');
+    app.server.setFault(STANDINGS_PATH, { code: 'maintenance' });
+    app.server.update({ market: buildMarketStatus({ status: 'maintenance' }) });
+    await advanceTime(60_000);
+
+    await app.navigate('LeagueDetail', { leagueId: 'league-1' });
+
+    expect(screen.getByLabelText(/^Team 2, position 1, up 1, 1,009.0 points/)).toBeOnTheScreen();
   });
 
   test('adds no live points to a cached table of an earlier round', async () => {
@@ -279,7 +293,7 @@ describe('pages', () => {
     expect(screen.getByText(/the 40 teams loaded/)).toBeOnTheScreen();
 
     app.server.setFault(STANDINGS_PATH, null);
-    await pressButton(app, 'Try again');
+    await pressButtons(app, 'Try again');
 
     expect(await screen.findByText(/the 60 teams loaded/)).toBeOnTheScreen();
   });
@@ -308,6 +322,16 @@ describe('pages', () => {
   });
 });
 
+test('opens the sign-in on a retry with an expired session', async () => {
+  const app = await renderLeagueDetail();
+  app.server.setFault(STANDINGS_PATH, { code: 'unauthorized' });
+  await pressButtons(app, 'Month', 'Close');
+
+  await pressButtons(app, 'Try again');
+
+  expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
+});
+
 describe('offline', () => {
   async function restartOffline() {
     const app = await restartApp(
@@ -326,7 +350,7 @@ describe('offline', () => {
   });
 
   test('shows the error layout for a filter that is not cached', async () => {
-    await pressButton(await restartOffline(), 'Month');
+    await pressButtons(await restartOffline(), 'Month');
 
     expect(screen.getByText('Could not load')).toBeOnTheScreen();
     expect(screen.queryByLabelText(TEAM_ROW)).not.toBeOnTheScreen();

@@ -4,11 +4,10 @@ import {
   buildMatch,
   buildSession,
 } from '@parciometro/builders';
-import { screen } from '@testing-library/react-native';
 import { createFakeServer } from '../../fake-server/createFakeServer';
 import type { FakeData } from '../../fake-server/fakeData';
 import { serveLineup, serveTeamHistory, type FakeLineup } from '../../fake-server/routes/lineup';
-import { advanceTime } from './device';
+import { pressButtons } from './buttons';
 import { openTab, renderApp, type RenderedApp } from './renderApp';
 
 /** Round 24, whose deadline is one hour after the start of the fake clock. */
@@ -16,18 +15,6 @@ export const OPEN_MARKET = buildMarketStatus({
   status: 'open',
   closesAt: '2026-08-23T21:22:00.000Z',
 });
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
-
-/** Presses the buttons in order, waiting for the requests that each one starts. */
-export async function pressButtons({ user }: RenderedApp, ...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await user.press(getButton(name));
-    await advanceTime(0);
-  }
-}
 
 export async function openLineupEditor(app: RenderedApp) {
   await openTab('My team');

@@ -1,4 +1,3 @@
 export { GroupChips } from './components/GroupChips';
 export { GroupEditorSheet } from './components/GroupEditorSheet';
 export { OwnTeamSheet } from './components/OwnTeamSheet';
-export { useTeamsByName } from './hooks/useTeamsByName';

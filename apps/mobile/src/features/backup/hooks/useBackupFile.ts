@@ -37,10 +37,13 @@ async function readPickedFile(fileTransfer: FileTransfer): Promise<ReadResult> {
 export function useBackupFile(): BackupFile {
   const { fileTransfer } = useServices();
   const [result, setResult] = useState<ReadResult>({});
-  return {
-    backup: result.value,
-    error: result.error,
-    pickFile: async () => setResult(await readPickedFile(fileTransfer)),
-    closeFile: () => setResult({}),
-  };
+  const closeFile = (): void => setResult({});
+
+  async function pickFile(): Promise<void> {
+    // On iOS, a sheet that closes while it presents the picker stays behind and blocks touches.
+    closeFile();
+    setResult(await readPickedFile(fileTransfer));
+  }
+
+  return { backup: result.value, error: result.error, pickFile, closeFile };
 }

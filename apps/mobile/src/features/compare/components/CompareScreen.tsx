@@ -60,13 +60,7 @@ function Comparison({
         />
       ) : (
         <>
-          <TotalsCard
-            own={own}
-            opponent={opponent}
-            context={context}
-            isFinal={isFinal}
-            isLive={!isFinal && !staleness}
-          />
+          <TotalsCard own={own} opponent={opponent} context={context} isFinal={isFinal} />
           {teamError && <ErrorState error={teamError} onRetry={retry} />}
           {statuses.includes('loading') && <SkeletonRows rowCount={6} />}
           {statuses.includes('noLineup') ? (

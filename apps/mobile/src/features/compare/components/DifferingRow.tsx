@@ -9,6 +9,7 @@ import {
   Touchable,
   useLineupEntryLabel,
 } from '@/shared/components';
+import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
 import { usePlayerLink, type LineupOwner } from '../hooks/usePlayerLink';
 import { EntryPoints } from './EntryPoints';
 
@@ -23,25 +24,34 @@ function DifferingPlayer({
   teamRound,
   isMirrored = false,
 }: DifferingPlayerProps): ReactElement {
-  const playerLabel = useLineupEntryLabel(entry, teamRound.isFinal);
+  const playerLabel = useLineupEntryLabel(entry, { isFinal: teamRound.isFinal });
   const openPlayer = usePlayerLink(entry, teamRound);
+  const isNarrow = useIsNarrowLayout();
+  const renderName = (className: string): ReactElement => (
+    <Text
+      variant="label"
+      numberOfLines={2}
+      className={`${className} ${isMirrored ? 'text-right' : ''}`}
+    >
+      {entry.player.nickname}
+    </Text>
+  );
   return (
     <Touchable
       accessibilityLabel={`${teamRound.team.name}: ${playerLabel}`}
       onPress={openPlayer}
-      className={`min-h-12 items-center gap-1.5 py-1 ${isMirrored ? 'flex-row-reverse' : 'flex-row'}`}
+      className="min-h-12 grow justify-center py-1.5"
     >
-      <View className="w-6 items-center">
-        {entry.isCaptain ? <CaptainMark /> : <PlayerPhoto player={entry.player} size={24} />}
-      </View>
-      <Text
-        variant="label"
-        numberOfLines={2}
-        className={`flex-1 ${isMirrored ? 'text-right' : ''}`}
+      {isNarrow && renderName('grow')}
+      <View
+        className={`items-center justify-between gap-1.5 ${isMirrored ? 'flex-row-reverse' : 'flex-row'}`}
       >
-        {entry.player.nickname}
-      </Text>
-      <EntryPoints entry={entry} />
+        <View className="min-w-6 items-center">
+          {entry.isCaptain ? <CaptainMark /> : <PlayerPhoto player={entry.player} size={24} />}
+        </View>
+        {!isNarrow && renderName('flex-1')}
+        <EntryPoints entry={entry} />
+      </View>
     </Touchable>
   );
 }
@@ -55,11 +65,17 @@ interface DifferingRowProps {
 export function DifferingRow({ pair, own, opponent }: DifferingRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-1 px-2">
+    <View className="flex-row gap-1 px-2">
       <View className="flex-1">
         {pair.own && <DifferingPlayer entry={pair.own} teamRound={own} />}
       </View>
-      <Text aria-hidden isFitted variant="tag" color="textTertiary" className="w-8 text-center">
+      <Text
+        aria-hidden
+        isFitted
+        variant="tag"
+        color="textTertiary"
+        className="w-8 self-center text-center"
+      >
         {t(`common.positionAbbreviations.${pair.position}`)}
       </Text>
       <View className="flex-1">

@@ -1,9 +1,8 @@
-import type { Team } from '@parciometro/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TeamSearchFeedback, useTeamSearch } from '@/features/teams';
+import { TeamSearchFeedback, useTeamCandidates, useTeamSearch } from '@/features/teams';
 import { CardList, Screen, SearchField, SectionHeading, TeamOptionRow } from '@/shared/components';
-import { selectFollowedTeams, useAppSelector } from '@/state';
+import { selectOwnTeamId, useAppSelector } from '@/state';
 
 interface OpponentPickerProps {
   teamId: number;
@@ -14,10 +13,13 @@ export function OpponentPicker({ teamId, onSelect }: OpponentPickerProps): React
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const search = useTeamSearch(query);
-  const followedTeams = useAppSelector(selectFollowedTeams);
+  const ownTeamId = useAppSelector(selectOwnTeamId);
   const isSearching = query.trim() !== '';
-  const candidates: readonly Team[] = isSearching ? search.teams : followedTeams;
-  const opponents = candidates.filter((team) => team.teamId !== teamId);
+  const opponents = useTeamCandidates(query, search.teams)
+    .filter((team) => team.teamId !== teamId)
+    .sort(
+      (first, second) => Number(second.teamId === ownTeamId) - Number(first.teamId === ownTeamId),
+    );
 
   return (
     <Screen

@@ -28,7 +28,7 @@ function CommonPlayerRow({
   entry: LineupEntry;
   teamRound: TeamRound;
 }): ReactElement {
-  const accessibilityLabel = useLineupEntryLabel(entry, teamRound.isFinal);
+  const accessibilityLabel = useLineupEntryLabel(entry, { isFinal: teamRound.isFinal });
   const openPlayer = usePlayerLink(entry, teamRound);
   return (
     <PlayerRow

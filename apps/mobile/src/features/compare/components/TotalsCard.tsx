@@ -12,9 +12,10 @@ import {
   Text,
   type Tone,
 } from '@/shared/components';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useFormatters } from '@/shared/i18n';
 import type { ColorToken } from '@/shared/styles';
-import type { TeamResult } from '@/state';
+import { selectIsLive, useAppSelector, type TeamResult } from '@/state';
 import { useWinPercentage } from '../hooks/useWinPercentage';
 import { SplitBar } from './SplitBar';
 import { WinProbabilityBar } from './WinProbabilityBar';
@@ -28,6 +29,7 @@ function TeamTotal({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatPoints } = useFormatters();
+  const hasLargeText = useHasLargeText();
   if (!teamRound) {
     return (
       <View className="flex-1 justify-center">
@@ -61,7 +63,12 @@ function TeamTotal({
       className="flex-1 items-center"
     >
       <TeamShield url={team.shieldUrl} size={40} />
-      <Text variant="label" weight="bold" numberOfLines={1} className="max-w-full pt-1">
+      <Text
+        variant="label"
+        weight="bold"
+        numberOfLines={hasLargeText ? 2 : 1}
+        className="max-w-full pt-1 text-center"
+      >
         {team.name}
       </Text>
       <Text isFitted variant="score" color={color}>
@@ -93,18 +100,13 @@ interface TotalsCardProps {
   opponent: TeamResult;
   context: ScoringContext;
   isFinal: boolean;
-  isLive: boolean;
 }
 
-export function TotalsCard({
-  own,
-  opponent,
-  context,
-  isFinal,
-  isLive,
-}: TotalsCardProps): ReactElement {
+export function TotalsCard({ own, opponent, context, isFinal }: TotalsCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatSignedPoints } = useFormatters();
+  const isLive = useAppSelector(selectIsLive) && !isFinal;
+  const pointsKey = isFinal ? 'common.finalPoints' : 'common.tabs.partials';
   const percentage = useWinPercentage(own.teamRound, opponent.teamRound, context);
   const ownPoints = own.teamRound?.livePoints ?? null;
   const opponentPoints = opponent.teamRound?.livePoints ?? null;
@@ -113,14 +115,8 @@ export function TotalsCard({
 
   return (
     <LiveCard isLive={isLive} className="gap-3">
-      <View className="flex-row items-center justify-between gap-2">
-        {isLive ? (
-          <LiveLabel />
-        ) : (
-          <Text variant="overline" color="textSecondary">
-            {t(isFinal ? 'common.finalPoints' : 'common.tabs.partials')}
-          </Text>
-        )}
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <LiveLabel isLive={isLive} label={t(isLive ? 'common.live' : pointsKey)} />
         {gap !== null && (
           <Pill
             label={t('compare.gap', { points: formatSignedPoints(gap) })}

@@ -5,7 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
-import { BottomSheet, Button, ConfirmSheet, EmptyState } from '@/shared/components';
+import { BottomSheet, Button, DiscardSheet, EmptyState } from '@/shared/components';
 import { groupSaved, selectFollowedTeams, useAppDispatch, useAppSelector } from '@/state';
 import { useGroupForm } from '../hooks/useGroupForm';
 import { DeleteGroupSheet } from './DeleteGroupSheet';
@@ -91,13 +91,8 @@ export function GroupEditorSheet({
       >
         {hasFollowedTeams ? <GroupForm control={control} /> : <NoFollowedTeams onClose={onClose} />}
       </BottomSheet>
-      <ConfirmSheet
-        isDestructive
+      <DiscardSheet
         isVisible={step === 'discard'}
-        title={t('groups.discard.title')}
-        message={t('groups.discard.message')}
-        confirmLabel={t('groups.discard.confirm')}
-        cancelLabel={t('groups.discard.cancel')}
         onConfirm={onClose}
         onClose={() => setStep('edit')}
       />

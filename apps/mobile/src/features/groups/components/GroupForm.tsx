@@ -1,42 +1,19 @@
-import { MAX_NAME_LENGTH } from '@parciometro/domain';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useTeamsByName } from '@/features/teams';
 import {
   CardList,
   InlineError,
+  NameField,
   SectionHeading,
   TeamOptionRow,
-  TextField,
 } from '@/shared/components';
 import { selectFollowedTeams, useAppSelector } from '@/state';
 import type { GroupFormValues } from '../hooks/useGroupForm';
-import { useTeamsByName } from '../hooks/useTeamsByName';
 
 interface GroupFormProps {
   control: Control<GroupFormValues>;
-}
-
-function NameField({ control }: GroupFormProps): ReactElement {
-  const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name: 'name' });
-  return (
-    <TextField
-      ref={ref}
-      label={t('groups.form.name')}
-      placeholder={t('groups.form.namePlaceholder')}
-      icon="people-outline"
-      returnKeyType="done"
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      hint={`${value.trim().normalize().length}/${MAX_NAME_LENGTH}`}
-      errorMessage={error && t('groups.form.nameError', { maxLength: MAX_NAME_LENGTH })}
-    />
-  );
 }
 
 export function GroupForm({ control }: GroupFormProps): ReactElement {
@@ -77,7 +54,13 @@ export function GroupForm({ control }: GroupFormProps): ReactElement {
       )}
       header={
         <>
-          <NameField control={control} />
+          <NameField
+            control={control}
+            name="name"
+            label={t('groups.form.name')}
+            placeholder={t('groups.form.namePlaceholder')}
+            icon="people-outline"
+          />
           <SectionHeading
             title={t('groups.form.teams', {
               selectedCount: selectedIds.length,

@@ -1,9 +1,9 @@
 import type { Team } from '@parciometro/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTeamsByName } from '@/features/teams';
 import { BottomSheet, CardList, TeamOptionRow } from '@/shared/components';
 import { guestTeamMarked, selectOwnTeamId, useAppDispatch, useAppSelector } from '@/state';
-import { useTeamsByName } from '../hooks/useTeamsByName';
 
 interface OwnTeamSheetProps {
   teams: readonly Team[];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SharePreview } from '@/features/sharing';
 import { ViewTabs } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/screenProps';
-import { selectKnockout, useAppSelector } from '@/state';
+import { selectKnockout, selectStaleness, useAppSelector } from '@/state';
 import { useBracket } from '../hooks/useBracket';
 import { useLiveScores } from '../hooks/useLiveScores';
 import { BracketImage } from './bracket/BracketImage';
@@ -16,6 +16,7 @@ function BracketPreview({ knockout }: { knockout: KnockoutLeague }): ReactElemen
   const { t } = useTranslation();
   const bracket = useBracket(knockout);
   const liveScores = useLiveScores(bracket, knockout.matches);
+  const staleness = useAppSelector(selectStaleness);
   const [stage, setStage] = useState(bracket.currentStage);
   const [half, setHalf] = useState<BracketHalf>('upperHalf');
   const nextRound = knockout.startRound + bracket.currentStage;
@@ -39,7 +40,7 @@ function BracketPreview({ knockout }: { knockout: KnockoutLeague }): ReactElemen
       badge={t('common.round', { round: knockout.startRound + stage })}
       isFinal={bracket.liveStage === null}
       stamp={isBetweenStages ? t('knockouts.nextStage', { round: nextRound }) : undefined}
-      isLoading={liveScores.isLoading && !liveScores.isStale}
+      isLoading={liveScores.isLoading && !staleness}
       toolbar={toolbar}
     >
       <BracketImage bracket={bracket} stage={stage} half={half} liveScores={liveScores} />

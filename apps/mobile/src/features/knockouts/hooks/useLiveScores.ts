@@ -4,13 +4,13 @@ import {
   type ScoringContext,
   type TeamRound,
 } from '@parciometro/domain';
-import { selectStaleness, useAppSelector, useTeamRounds } from '@/state';
+import { selectIsLive, useAppSelector, useTeamRounds } from '@/state';
 import type { Bracket } from '../services/bracket';
 
 export interface LiveScores {
   teamRoundsByTeamId: ReadonlyMap<number | null, TeamRound | null>;
   context: ScoringContext;
-  isStale: boolean;
+  isLive: boolean;
   isLoading: boolean;
   hasFailed: boolean;
 }
@@ -22,11 +22,11 @@ export function useLiveScores(
 ): LiveScores {
   const teamIds = listPairedTeamIds(matches.filter(({ stage }) => stage === liveStage));
   const { results, context } = useTeamRounds(teamIds);
-  const isStale = useAppSelector((state) => selectStaleness(state) !== null);
+  const isLive = useAppSelector(selectIsLive);
   return {
     teamRoundsByTeamId: new Map(results.map(({ teamId, teamRound }) => [teamId, teamRound])),
     context,
-    isStale,
+    isLive,
     isLoading: results.some(({ status }) => status === 'loading'),
     hasFailed: results.some(({ status }) => status === 'failed'),
   };

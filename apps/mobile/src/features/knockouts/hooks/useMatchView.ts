@@ -79,7 +79,7 @@ export function useMatchView({ bracket, match, liveScores }: MatchProps): MatchV
     home,
     away,
     leader: findLeader(match, home, away),
-    isLive: isInProgress && !liveScores.isStale,
+    isLive: isInProgress && liveScores.isLive,
     homeWinPercentage,
     outcome: getMatchOutcome(match, bracket.knockout.seeding),
   };

@@ -1,4 +1,5 @@
 import { STANDING_FILTERS, type League } from '@parciometro/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '@/shared/components';
@@ -11,6 +12,7 @@ import { SessionExpiredNotice } from './SessionExpiredNotice';
 import { StandingsLayout } from './StandingsLayout';
 
 function LeagueDetail({ league }: { league: League }): ReactElement {
+  const navigation = useNavigation();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const view = useStandingsView('championship');
   const data = useLeagueStandings(league, view.scope);
@@ -20,7 +22,7 @@ function LeagueDetail({ league }: { league: League }): ReactElement {
       teamCount={league.teamCount}
       filters={STANDING_FILTERS}
       view={view}
-      data={data}
+      data={isSessionExpired ? { ...data, refresh: () => navigation.navigate('SignIn') } : data}
       tableAction={
         isSessionExpired ? (
           <SessionExpiredNotice />

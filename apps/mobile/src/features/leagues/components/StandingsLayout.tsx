@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen, ViewTabs } from '@/shared/components';
+import { selectIsLive, useAppSelector } from '@/state';
 import type { StandingsData } from '../hooks/standingsData';
 import { STANDINGS_TABS, type StandingsView } from '../hooks/useStandingsView';
 import { buildShareParams, isShareable } from '../services/shareParams';
@@ -26,10 +27,10 @@ interface StandingsLayoutProps {
 
 function useSubtitle({ teamCount, view, data }: StandingsLayoutProps): string {
   const { t } = useTranslation();
+  const inProgressState = useAppSelector(selectIsLive) ? 'live' : 'partial';
   const { round, isLive } = data.table ?? view.scope;
   const teams = t('common.teamCount', { count: data.table?.teamCount ?? teamCount });
   if (round === null) return teams;
-  const inProgressState = data.staleness ? 'partial' : 'live';
   return `${teams} · ${t(`leagues.roundStates.${isLive ? inProgressState : 'final'}`, { round })}`;
 }
 

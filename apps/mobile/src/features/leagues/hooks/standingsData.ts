@@ -7,7 +7,7 @@ export interface StandingsData extends DataState {
   table: StandingsTable | null;
   teamRounds: TeamRoundsResult;
   nextPage: NextPage | null;
-  refresh: () => Promise<unknown>;
+  refresh: () => unknown;
 }
 
 export function isEveryTeamLoading(results: readonly TeamResult[]): boolean {

@@ -38,8 +38,7 @@ export function useGroupStandings(teams: readonly Team[], scope: StandingsScope)
   const { ranksWithBench } = useAppSelector(selectSettings);
   const ownTeamId = useAppSelector(selectOwnTeamId);
   const teamIds = teams.map(({ teamId }) => teamId);
-  const pickedRound = scope.filter === 'round' ? scope.round : null;
-  const teamRounds = useTeamRounds(teamIds, { round: pickedRound ?? undefined });
+  const teamRounds = useTeamRounds(teamIds, { round: scope.round ?? undefined });
   const previousResults = usePreviousResults(teamIds, scope);
   const { results } = teamRounds;
 

@@ -42,6 +42,8 @@ export function useTableRowLabel(row: TableRow & RowFormat): string {
       row.roundPoints !== null &&
       t('leagues.row.roundPoints', { points: formatPoints(row.roundPoints) }),
     isLive && row.status === 'ready' && t('common.playedLabel', { playedCount: row.playedCount }),
+    row.projectedPoints !== null &&
+      t('common.withBenchPoints', { points: formatPoints(row.projectedPoints) }),
     row.status === 'noLineup' && t('common.noLineup'),
     row.status === 'failed' && t('common.loadFailed'),
     row.valueChange !== null &&

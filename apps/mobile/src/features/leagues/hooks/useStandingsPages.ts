@@ -37,10 +37,8 @@ function buildRequest(
   { filter, round, startsPeriod }: StandingsScope,
 ): StandingsRequest {
   // A table that starts from zero needs only the members, so it shares the championship's response.
-  if (startsPeriod) return { leagueId, filter: 'championship' };
-  return filter === 'round' && round !== null
-    ? { leagueId, filter, period: round }
-    : { leagueId, filter };
+  if (startsPeriod) return { leagueId, filter: 'championship', period: undefined };
+  return { leagueId, filter, period: filter === 'round' ? (round ?? undefined) : undefined };
 }
 
 export function useStandingsPages(league: League, scope: StandingsScope): StandingsPages {

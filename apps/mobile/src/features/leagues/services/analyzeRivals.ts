@@ -2,8 +2,7 @@ import {
   applySubstitutions,
   computeAdjacentPointDifferences,
   computeOwnershipDifferences,
-  getPlayerPoints,
-  hasPlayerPlayed,
+  hasPoints,
   isPlayerMatchOver,
   projectSubstitutions,
   type AdjacentPointDifferences,
@@ -58,7 +57,7 @@ function buildEntries(
     const { playerId } = difference;
     const player = context.playersById.get(playerId);
     if (!player) return [];
-    const hasScore = hasPlayerPlayed(playerId, context) || getPlayerPoints(playerId, context) !== 0;
+    const hasScore = hasPoints(context.scoresByPlayerId.get(playerId));
     const isMatchOver = isPlayerMatchOver(player, context);
     const kickoffAt = context.matchesByClubId.get(player.clubId)?.kickoffAt ?? null;
     return {

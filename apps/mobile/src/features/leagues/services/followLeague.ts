@@ -2,12 +2,10 @@ import { MAX_NAME_LENGTH, type League, type Team } from '@parciometro/domain';
 import { v4 as generateUuid } from 'uuid';
 import { followTeams, groupSaved, selectGroups, type AppThunk, type FollowResult } from '@/state';
 
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
-
 /** The league's name, cut to the length of a group name without splitting a character. */
 function buildGroupName({ name, leagueId }: League): string {
   const fullName = name.normalize().trim() || leagueId;
-  return fullName.slice(0, MAX_NAME_LENGTH).replace(TRAILING_HIGH_SURROGATE, '').trim();
+  return [...fullName].slice(0, MAX_NAME_LENGTH).join('').trim();
 }
 
 /** Follows `teams` and puts them in the league's group. Past the limit it changes nothing. */

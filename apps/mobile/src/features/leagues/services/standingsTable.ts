@@ -13,6 +13,8 @@ export interface TableRow extends Standing {
   /** Of the team's round; null for a row that comes complete from the server. */
   status: TeamResult['status'] | null;
   playedCount: number;
+  /** The live round's points with the bench; null when they equal `roundPoints`. */
+  projectedPoints: number | null;
 }
 
 export interface StandingsTable extends StandingsScope {
@@ -54,10 +56,12 @@ export function buildStandingsTable(
 
   function buildRow(standing: Standing): TableRow {
     const result = resultsByTeamId.get(standing.teamId);
+    const projectedPoints = (scope.isLive ? result?.teamRound?.projectedPoints : null) ?? null;
     return {
       ...standing,
       status: result?.status ?? (pendingIds.has(standing.teamId) ? 'loading' : null),
       playedCount: result?.teamRound?.playedCount ?? 0,
+      projectedPoints: projectedPoints === standing.roundPoints ? null : projectedPoints,
     };
   }
 

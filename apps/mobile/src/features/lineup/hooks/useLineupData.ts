@@ -23,7 +23,11 @@ export function useLineupData(options: RefetchOptions): LineupData {
   const { savedLineup, ...lineupState } = useSavedLineup(options);
   const isPastDeadline =
     market !== null && (isRoundInProgress(market) || market.status === 'seasonOver');
-  const playersQuery = useGetPlayersQuery(undefined, { ...options, skip: isPastDeadline });
+  const playersQuery = useGetPlayersQuery(undefined, {
+    ...options,
+    skip: isPastDeadline,
+    refetchOnFocus: true,
+  });
   const playersState = useQueryState(playersQuery);
   const marketPlayers = playersQuery.currentData?.players;
 

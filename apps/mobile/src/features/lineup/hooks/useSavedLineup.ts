@@ -27,7 +27,13 @@ export function useSavedLineup(options: RefetchOptions = {}): SavedLineupResult 
   const teamId = useAppSelector(selectAccount)?.gameTeamId ?? skipToken;
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const round = useAppSelector((state) => selectMarket(state)?.round ?? 0);
-  const subscription = useLineupSubscription(teamId, { ...options, skip: !isSignedIn });
+  const isMarketOpen = useAppSelector((state) => selectMarket(state)?.status === 'open');
+  const subscription = useLineupSubscription(teamId, {
+    ...options,
+    skip: !isSignedIn,
+    // The user may be returning from the game's own app.
+    refetchOnFocus: isMarketOpen,
+  });
   const query = useCachedLineup(teamId);
   // A lineup cached in an earlier round has that round's budget and prices.
   const currentData =

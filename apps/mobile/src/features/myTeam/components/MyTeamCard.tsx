@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { DeadlineCountdown, MarketLabel } from '@/features/partials';
 import { LiveCard, Pill, PlayedCountBar, TeamShield, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
-import { selectSnapshot, useAppSelector } from '@/state';
+import { selectIsLive, useAppSelector } from '@/state';
 
 interface MyTeamCardProps {
   team: Team;
@@ -20,9 +20,7 @@ export function MyTeamCard({ team, market, teamRound, isStale }: MyTeamCardProps
   const { t } = useTranslation();
   const { formatInlineDayAndTime, formatPoints } = useFormatters();
   const navigation = useNavigation();
-  const matches = useAppSelector(selectSnapshot)?.matches ?? [];
-  const hasMatchInPlay = matches.some(({ isValid, status }) => isValid && status === 'inPlay');
-  const isLive = market.status === 'closed' && hasMatchInPlay && !isStale;
+  const isLive = useAppSelector(selectIsLive);
   const isMarketOpen = market.status === 'open';
   const { livePoints = null, projectedPoints = null, championshipPoints = null } = teamRound ?? {};
   const playedCount =

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text } from '@/shared/components';
+import { Text, WithBenchCaption } from '@/shared/components';
 
 export function LiveLegend({ hasProbability }: { hasProbability: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -10,12 +10,7 @@ export function LiveLegend({ hasProbability }: { hasProbability: boolean }): Rea
       {hasProbability && (
         <Text variant="caption" color="textTertiary">{`% ${t('compare.winProbability')}`}</Text>
       )}
-      <View className="flex-row items-center gap-1">
-        <Icon name="swap-vertical" size={12} color="info" />
-        <Text variant="caption" color="info">
-          {t('common.withBench')}
-        </Text>
-      </View>
+      <WithBenchCaption text={t('common.withBench')} />
     </View>
   );
 }

@@ -10,13 +10,20 @@ import { useMatchText } from '../../hooks/useMatchText';
 import { useMatchView, type MatchProps, type MatchSide } from '../../hooks/useMatchView';
 import { Scoreline } from '../Scoreline';
 
-function SideDetails({ side, className }: { side: MatchSide; className: string }): ReactElement {
+function SideDetails({
+  side,
+  isMirrored = false,
+}: {
+  side: MatchSide;
+  isMirrored?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatPoints } = useFormatters();
   const { name, teamRound, projectedPoints } = side;
+  const textClassName = `max-w-full ${isMirrored ? 'text-right' : 'text-left'}`;
   return (
-    <View className={`flex-1 gap-0.5 ${className}`}>
-      <Text variant="label" weight="bold" numberOfLines={1} className="max-w-full">
+    <View className={`flex-1 gap-0.5 ${isMirrored ? 'items-end' : 'items-start'}`}>
+      <Text variant="label" weight="bold" numberOfLines={2} className={textClassName}>
         {name}
       </Text>
       {teamRound && teamRound.lineup.length > 0 && (
@@ -28,7 +35,7 @@ function SideDetails({ side, className }: { side: MatchSide; className: string }
         </Text>
       )}
       {projectedPoints !== null && (
-        <Text variant="caption" color="info">
+        <Text variant="caption" color="info" className={textClassName}>
           {t('common.withBenchPoints', { points: formatPoints(projectedPoints) })}
         </Text>
       )}
@@ -55,13 +62,7 @@ export function OwnMatchCard(matchProps: MatchProps): ReactElement {
       className="gap-2"
     >
       <View className="flex-row items-center justify-between gap-2">
-        {isLive ? (
-          <LiveLabel label={title} />
-        ) : (
-          <Text variant="overline" color="textSecondary" className="shrink">
-            {title}
-          </Text>
-        )}
+        <LiveLabel isLive={isLive} label={title} />
         <Pill label={stageName} tone={isLive ? 'accent' : 'neutral'} />
       </View>
       <View className="flex-row items-center gap-1">
@@ -80,8 +81,8 @@ export function OwnMatchCard(matchProps: MatchProps): ReactElement {
         <TeamShield url={away.team?.shieldUrl ?? null} size={38} />
       </View>
       <View className="flex-row gap-3">
-        <SideDetails side={home} className="items-start" />
-        <SideDetails side={away} className="items-end" />
+        <SideDetails side={home} />
+        <SideDetails side={away} isMirrored />
       </View>
       {homeWinPercentage !== null && <WinProbabilityBar percentage={homeWinPercentage} />}
     </LiveCard>

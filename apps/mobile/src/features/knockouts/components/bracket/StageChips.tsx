@@ -14,7 +14,7 @@ interface StageChipsProps {
 export function StageChips({ bracket, selectedStage, onSelect }: StageChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-3.5">
       {bracket.matchesByStage.map((_, stage) => (
         <FilterChip
           key={stage}

@@ -13,7 +13,7 @@ export interface StageProps {
 /** Always one line, so that the columns below the headings stay level. */
 export function StageHeading({ bracket, stage, liveScores }: StageProps): ReactElement {
   const { t } = useTranslation();
-  const isLive = stage === bracket.liveStage && !liveScores.isStale;
+  const isLive = stage === bracket.liveStage && liveScores.isLive;
   const round = bracket.knockout.startRound + stage;
   return (
     <Text

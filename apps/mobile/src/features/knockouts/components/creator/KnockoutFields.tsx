@@ -3,48 +3,17 @@ import {
   getEndRound,
   KNOCKOUT_SIZES,
   listStartRounds,
-  MAX_NAME_LENGTH,
   type MarketStatus,
 } from '@parciometro/domain';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  ChipRow,
-  DropdownChip,
-  FilterChip,
-  InlineError,
-  Text,
-  TextField,
-} from '@/shared/components';
+import { ChipRow, DropdownChip, FilterChip, InlineError, Text } from '@/shared/components';
 import type { KnockoutFormValues } from '../../hooks/useKnockoutForm';
 
 interface FieldProps {
   control: Control<KnockoutFormValues>;
-}
-
-export function NameField({ control }: FieldProps): ReactElement {
-  const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name: 'name' });
-  return (
-    <TextField
-      ref={ref}
-      label={t('knockouts.creator.name')}
-      placeholder={t('knockouts.creator.namePlaceholder')}
-      icon="trophy-outline"
-      returnKeyType="done"
-      hint={`${value.trim().length}/${MAX_NAME_LENGTH}`}
-      errorMessage={
-        fieldState.error && t('knockouts.creator.errors.name', { maxLength: MAX_NAME_LENGTH })
-      }
-      value={value}
-      onChangeText={onChange}
-    />
-  );
 }
 
 export function SizeField({ control }: FieldProps): ReactElement {

@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
-import { Button, ConfirmSheet, InlineError, Screen } from '@/shared/components';
+import { Button, DiscardSheet, InlineError, NameField, Screen } from '@/shared/components';
 import { playHaptic } from '@/shared/utils/haptics';
 import { knockoutSaved, selectStaleness, useAppDispatch, useAppSelector } from '@/state';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useKnockoutForm, type KnockoutFormValues } from '../../hooks/useKnockoutForm';
-import { NameField, SizeField, StartRoundField } from './KnockoutFields';
+import { SizeField, StartRoundField } from './KnockoutFields';
 import { TeamsField } from './TeamsField';
 
 function TeamCountError({
@@ -71,17 +71,18 @@ export function KnockoutForm({ title, knockout, market }: KnockoutFormProps): Re
   return (
     <Screen title={title} staleness={staleness} isScrollable={false} footer={footer}>
       <TeamsField form={form}>
-        <NameField control={control} />
+        <NameField
+          control={control}
+          name="name"
+          label={t('knockouts.creator.name')}
+          placeholder={t('knockouts.creator.namePlaceholder')}
+          icon="trophy-outline"
+        />
         <SizeField control={control} />
         <StartRoundField control={control} market={market} />
       </TeamsField>
-      <ConfirmSheet
-        isDestructive
+      <DiscardSheet
         isVisible={discardConfirmation.isVisible}
-        title={t('knockouts.creator.discardTitle')}
-        message={t('knockouts.creator.discardMessage')}
-        confirmLabel={t('knockouts.creator.discard')}
-        cancelLabel={t('knockouts.creator.keepEditing')}
         onConfirm={discardConfirmation.confirmDiscard}
         onClose={discardConfirmation.cancelDiscard}
       />

@@ -47,7 +47,7 @@ export function SeedRow({
         </Text>
         <TeamShield url={shieldUrl} />
         <View className="flex-1">
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>
           <Text

@@ -37,7 +37,7 @@ export function SeedingActions({ getTeams, onChange }: SeedingActionsProps): Rea
             label={t('knockouts.seeding.byPoints')}
             isBusy={status === 'loading'}
             onPress={() => void seedByPoints(scoredRound)}
-            className="grow"
+            className="max-w-full grow"
           />
         )}
         <Button
@@ -46,7 +46,7 @@ export function SeedingActions({ getTeams, onChange }: SeedingActionsProps): Rea
           icon="shuffle"
           label={t('knockouts.seeding.byDraw')}
           onPress={() => onChange(seedByDraw(getTeams(), Math.random))}
-          className="grow"
+          className="max-w-full grow"
         />
       </View>
       {status === 'failed' && <InlineError message={t('knockouts.seeding.pointsFailed')} />}

@@ -2,7 +2,7 @@ import { findNewTeams, type Team } from '@parciometro/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TeamSearchFeedback, useTeamSearch } from '@/features/teams';
+import { TeamSearchFeedback, useTeamCandidates, useTeamSearch } from '@/features/teams';
 import {
   BottomSheet,
   Button,
@@ -13,7 +13,6 @@ import {
   TeamOptionRow,
 } from '@/shared/components';
 import { selectFollowedTeams, selectGroups, useAppSelector } from '@/state';
-import { useTeamCandidates } from '../../hooks/useTeamCandidates';
 
 interface TeamPickerSheetProps {
   teams: readonly Team[];
@@ -33,7 +32,8 @@ export function TeamPickerSheet({
   const groups = useAppSelector(selectGroups);
   const [query, setQuery] = useState('');
   const search = useTeamSearch(query);
-  const candidates = useTeamCandidates(query, teams, search.teams);
+  const isSearching = query.trim() !== '';
+  const candidates = useTeamCandidates(query, isSearching ? search.teams : teams);
   const selectedIds = new Set(teams.map(({ teamId }) => teamId));
   const searchFeedback = <TeamSearchFeedback search={search} query={query} />;
 
@@ -73,7 +73,7 @@ export function TeamPickerSheet({
           value={query}
           onChangeText={setQuery}
         />
-        {query.trim() === '' && followedTeams.length > 0 && (
+        {!isSearching && followedTeams.length > 0 && (
           <ChipRow>
             {renderChip('all', t('knockouts.picker.selectAll'), followedTeams)}
             {groups.map(({ id, name, teamIds }) =>

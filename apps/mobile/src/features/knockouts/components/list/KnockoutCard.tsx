@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccessibleGroup, Icon, IconTile, LiveLabel, Text } from '@/shared/components';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useBracket } from '../../hooks/useBracket';
 import { useLiveScores } from '../../hooks/useLiveScores';
 import { useMatchText } from '../../hooks/useMatchText';
@@ -32,6 +33,7 @@ function describeProgress(bracket: Bracket, t: TFunction): string {
 function SummaryCard({ bracket, view }: { bracket: Bracket; view?: MatchView }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { describeMatch } = useMatchText();
   const { knockout, champion } = bracket;
   const caption = `${describeProgress(bracket, t)} · ${t('common.teamCount', { count: knockout.size })}`;
@@ -48,12 +50,14 @@ function SummaryCard({ bracket, view }: { bracket: Bracket; view?: MatchView }):
       className={`overflow-hidden rounded-card border bg-surface ${view?.isLive ? 'border-accentBorder' : 'border-divider'}`}
     >
       <View className="flex-row items-center gap-3 p-3">
-        <IconTile
-          isRound
-          icon="git-network-outline"
-          size={44}
-          tone={knockout.status === 'pending' ? 'info' : 'accent'}
-        />
+        {!hasLargeText && (
+          <IconTile
+            isRound
+            icon="git-network-outline"
+            size={44}
+            tone={knockout.status === 'pending' ? 'info' : 'accent'}
+          />
+        )}
         <View className="flex-1">
           <Text variant="rowTitle" numberOfLines={2}>
             {knockout.name}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, TeamShield, Text } from '@/shared/components';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import type { MatchView } from '../../hooks/useMatchView';
 import { Scoreline } from '../Scoreline';
 
@@ -11,6 +12,15 @@ const ROW_CLASS_NAME = 'min-h-11 flex-row items-center gap-1.5 border-t border-d
 
 export function MatchSummary({ view }: { view: MatchView }): ReactElement {
   const { home, away } = view;
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
+    return (
+      <View className="border-t border-divider px-3 py-1.5">
+        <Text variant="caption">{`${home.name} × ${away.name}`}</Text>
+        <Scoreline view={view} variant="rowTitle" />
+      </View>
+    );
+  }
   return (
     <View className={ROW_CLASS_NAME}>
       <TeamShield url={home.team?.shieldUrl ?? null} size={SHIELD_SIZE_DP} />

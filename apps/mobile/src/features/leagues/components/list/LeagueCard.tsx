@@ -13,6 +13,7 @@ import {
   Text,
   TextSpan,
 } from '@/shared/components';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useFormatters } from '@/shared/i18n';
 import { usePositionLabel } from '../../hooks/useStandingLabels';
 
@@ -46,6 +47,28 @@ function useLeaderSummary({ userPoints, topRival }: League): LeaderSummary | nul
   return { icon, title, differenceLabel: t('leagues.card.lead'), difference };
 }
 
+function LeaderRow({ icon, title, differenceLabel, difference }: LeaderSummary): ReactElement {
+  const hasLargeText = useHasLargeText();
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5 border-t border-divider px-3 py-[7px]">
+      {icon}
+      <Text variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
+        {title}
+      </Text>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        className={hasLargeText ? 'w-full' : 'max-w-[50%] text-right'}
+      >
+        {differenceLabel}{' '}
+        <TextSpan weight="bold" color="textPrimary">
+          {difference}
+        </TextSpan>
+      </Text>
+    </View>
+  );
+}
+
 interface LeagueCardProps {
   league: League;
   /** A round is in progress, and the league's figures do not include it. */
@@ -56,6 +79,7 @@ export function LeagueCard({ league, omitsLiveRound = false }: LeagueCardProps):
   const { t } = useTranslation();
   const { formatPosition } = useFormatters();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const standing = { position: league.userPosition, previousPosition: league.userPreviousPosition };
   const positionLabel = usePositionLabel(standing);
   const leader = useLeaderSummary(league);
@@ -79,7 +103,7 @@ export function LeagueCard({ league, omitsLiveRound = false }: LeagueCardProps):
           fallback={<IconTile isRound icon="trophy" tone="accent" size={IMAGE_SIZE_DP} />}
         />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-          <View className="min-w-24 flex-1">
+          <View className={hasLargeText ? 'w-full' : 'min-w-24 flex-1'}>
             <Text variant="rowTitle" numberOfLines={2}>
               {league.name}
             </Text>
@@ -94,20 +118,7 @@ export function LeagueCard({ league, omitsLiveRound = false }: LeagueCardProps):
         </View>
         <Icon name="chevron-forward" size={18} color="textTertiary" />
       </View>
-      {leader && (
-        <View className="min-h-8 flex-row items-center gap-1.5 border-t border-divider px-3 py-1">
-          {leader.icon}
-          <Text variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
-            {leader.title}
-          </Text>
-          <Text variant="caption" color="textSecondary" className="max-w-[50%] text-right">
-            {leader.differenceLabel}{' '}
-            <TextSpan weight="bold" color="textPrimary">
-              {leader.difference}
-            </TextSpan>
-          </Text>
-        </View>
-      )}
+      {leader && <LeaderRow {...leader} />}
     </Card>
   );
 }

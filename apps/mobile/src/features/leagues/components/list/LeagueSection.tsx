@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +17,7 @@ import { useErrorMessage } from '@/shared/i18n';
 import {
   selectAccount,
   selectHasImportedLeagues,
+  selectIsLive,
   selectIsSessionExpired,
   selectLeagues,
   useAppSelector,
@@ -104,11 +105,7 @@ export function LeagueSection(props: LeagueSectionProps): ReactElement {
   const { market, staleness } = useMarket();
   const leagues = useAppSelector(selectLeagues);
   const scope = useMemo(() => resolveScope(CHAMPIONSHIP_SELECTION, market), [market]);
-  // A hidden tab stays mounted, and would rank every league again on each score change.
-  const isTabSelected = useNavigationState(
-    ({ routes, index }) => routes[index]?.name === 'Leagues',
-  );
-  const showsLiveLabel = scope.isLive && !staleness && !leagues.every(isLargeLeague);
+  const showsLiveLabel = useAppSelector(selectIsLive) && !leagues.every(isLargeLeague);
   return (
     <>
       <SectionHeading
@@ -117,7 +114,7 @@ export function LeagueSection(props: LeagueSectionProps): ReactElement {
       />
       <ImportStatus {...props} isStale={staleness !== null} />
       {leagues.map((league) =>
-        scope.isLive && isTabSelected && !isLargeLeague(league) ? (
+        scope.isLive && !isLargeLeague(league) ? (
           <LiveLeagueCard key={league.leagueId} league={league} scope={scope} />
         ) : (
           <LeagueCard key={league.leagueId} league={league} omitsLiveRound={scope.isLive} />

@@ -41,7 +41,7 @@ export function RivalsList(props: RivalsListProps): ReactElement {
   const header = (
     <>
       <ScoringTags table={table} />
-      <RivalsSummary analysis={analysis} filter={table.filter} isStale={data.staleness !== null} />
+      <RivalsSummary analysis={analysis} filter={table.filter} />
       <CoverageNotice {...props} />
       <SectionHeading
         barColor="positive"

@@ -4,34 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getChangeColor, LiveCard, LiveLabel, MetricTile, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
+import { selectIsLive, useAppSelector } from '@/state';
 import type { RivalAnalysis } from '../../services/analyzeRivals';
 import { AdjacentTeam } from './AdjacentTeam';
 
 interface RivalsSummaryProps {
   analysis: RivalAnalysis;
   filter: StandingFilter;
-  isStale: boolean;
 }
 
 function AdjacentTeamsCard({
   analysis: { above, below, userRow },
   filter,
-  isStale,
 }: RivalsSummaryProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatPosition } = useFormatters();
+  const isLive = useAppSelector(selectIsLive);
   if (!above && !below) return null;
   const title = t('leagues.adjacent.title');
   return (
-    <LiveCard isLive={!isStale}>
+    <LiveCard isLive={isLive}>
       <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
-        {isStale ? (
-          <Text variant="overline" color="textSecondary">
-            {title}
-          </Text>
-        ) : (
-          <LiveLabel label={title} />
-        )}
+        <LiveLabel isLive={isLive} label={title} />
         <Text variant="caption" color="textSecondary" className="shrink">
           {t('leagues.adjacent.userPosition', {
             position: formatPosition(userRow.position),
@@ -61,7 +55,7 @@ export function RivalsSummary(props: RivalsSummaryProps): ReactElement {
   return (
     <>
       <AdjacentTeamsCard {...props} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <MetricTile
           label={t('leagues.rivals.userPoints')}
           value={formatPoints(userRow.roundPoints)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, EmptyState, Notice, SkeletonRows } from '@/shared/components';
+import { CardList, EmptyState, Notice, SkeletonRows, WithBenchCaption } from '@/shared/components';
 import { useErrorMessage } from '@/shared/i18n';
 import type { StandingsData } from '../../hooks/standingsData';
 import type { NextPage } from '../../hooks/useStandingsPages';
@@ -35,6 +35,9 @@ export function StandingsList({
 }: StandingsListProps): ReactElement {
   const { t } = useTranslation();
   const hasStandings = table.round !== null;
+  const benchLegend = table.rows.some(({ projectedPoints }) => projectedPoints !== null) && (
+    <WithBenchCaption text={t('common.withBench')} />
+  );
   return (
     <>
       <CardList
@@ -44,7 +47,7 @@ export function StandingsList({
         renderRow={(row) => <StandingsRow row={row} table={table} />}
         header={hasScoringTags(table) && <ScoringTags table={table} />}
         cardHeader={<StandingsHeader filter={table.filter} isLive={table.isLive} />}
-        footer={hasStandings && nextPage && <NextPageStatus {...nextPage} />}
+        footer={hasStandings && nextPage ? <NextPageStatus {...nextPage} /> : benchLegend}
         empty={
           <EmptyState
             icon="podium-outline"
