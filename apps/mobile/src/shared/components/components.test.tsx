@@ -96,6 +96,21 @@ describe('DropdownChip', () => {
 });
 
 describe('RemoteImage', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('loads a failed image again after a minute', async () => {
+    await renderComponent(
+      <RemoteImage url="https://images.test/1.png" size={34} fallback={null} />,
+    );
+    jest.useFakeTimers();
+    act(() => screen.UNSAFE_getByType(Image).props.onError());
+    expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0);
+
+    act(() => jest.advanceTimersByTime(60_000));
+
+    expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1);
+  });
+
   test.each([
     ['onLoad', 0],
     ['onError', 1],

@@ -2,6 +2,9 @@ import { Image } from 'expo-image';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+/** A row can stay mounted for hours, long after the network failure that cost it its image. */
+const RETRY_DELAY_MS = 60_000;
+
 /** Called when an image starts to load. The function it returns is called when that has ended. */
 type ImageLoadListener = () => () => void;
 
@@ -22,6 +25,11 @@ export function RemoteImage({ url, size, fallback }: RemoteImageProps): ReactEle
   const isLoading = Boolean(url) && status === 'loading';
 
   useEffect(() => (isLoading ? onLoadStart?.() : undefined), [isLoading, onLoadStart]);
+  useEffect(() => {
+    if (status !== 'failed') return undefined;
+    const timeout = setTimeout(() => setResult(null), RETRY_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [status]);
 
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
