@@ -33,7 +33,7 @@ export function LiveMatchCard({ match, isLive }: { match: Match; isLive: boolean
     useMatchDisplay(match);
   return (
     <LiveCard isLive={isLive} accessibilityLabel={accessibilityLabel}>
-      <View className="-mt-1.5 flex-row items-center justify-between gap-2">
+      <View className="-mt-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
         <LiveLabel isLive={isLive} label={t(isLive ? 'common.live' : 'round.matches.inPlay')} />
         {isLive ? <ClockPill match={match} statusText={statusText} /> : <Pill label={statusText} />}
       </View>
