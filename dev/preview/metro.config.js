@@ -10,4 +10,5 @@ module.exports = withNativeWind(config, {
   input: require.resolve('@parciometro/mobile/global.css'),
   configPath: require.resolve('./tailwind.config'),
   inlineRem: 16,
+  disableTypeScriptGeneration: true,
 });
