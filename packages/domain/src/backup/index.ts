@@ -1,8 +1,3 @@
-export {
-  createBackup,
-  MAX_BACKUP_SIZE_BYTES,
-  type Backup,
-  type BackupContent,
-} from './backupFormat';
+export { createBackup, MAX_BACKUP_SIZE_BYTES, type BackupContent } from './backupFormat';
 export * from './parseBackup';
 export * from './planImport';
