@@ -148,8 +148,8 @@ test('serves the history of a team created in round 22', async () => {
   ]);
 });
 
-test('responds with 502, not an empty history, when the game fails', async () => {
-  server.simulator.injectFault('/time/id/', { status: 500 });
+test('responds with 502, not an incomplete history, when one round fails', async () => {
+  server.simulator.injectFault('/time/id/60/7', { status: 500 });
 
   expect((await server.request('/teams/60/history')).status).toBe(502);
 });

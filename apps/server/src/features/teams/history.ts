@@ -5,7 +5,7 @@ import { createTimeoutError, RESPONSE_TIMEOUT_MS } from '../../game/responseTime
 import type { RecordLoader } from './recordLoader';
 import type { TeamRequest } from './teamRoundService';
 
-/** Omits a round that the game fails to send, and fails only if no round is available. */
+/** Fails if the game fails to send a round. The others are stored, so a retry requests only it. */
 export async function loadTeamHistory(
   loadRecords: RecordLoader,
   market: MarketStatus,
@@ -27,7 +27,7 @@ export async function loadTeamHistory(
   const records = results.flatMap(({ record }) => record ?? []);
   // The game has no record of the rounds before a team was created.
   const failure = results.find(({ record, error }) => !record && error?.code !== 'team_not_found');
-  if (failure && records.length === 0) throw failure.error ?? createTimeoutError();
+  if (failure) throw failure.error ?? createTimeoutError();
   return records.map(({ teamRound }) =>
     pick(teamRound, ['round', 'finalPoints', 'value', 'valueChange']),
   );

@@ -29,6 +29,14 @@ test('keeps the score of a player who is missing from the poll', () => {
   ]);
 });
 
+test('keeps the stored scouts when a poll omits them with unchanged points', () => {
+  const stored = { scores: [buildScore({ points: 8, scouts: { G: 1 } })] };
+
+  const { scores } = mergeWith(stored, { players: [{ ...PLAYER, points: 8, scouts: {} }] });
+
+  expect(scores[0].scouts).toEqual({ G: 1 });
+});
+
 test("keeps hasPlayed false until the player's match has started", () => {
   const matches = [buildMatch({ status: 'scheduled', kickoffAt: '2026-08-24T19:00:00.000Z' })];
 

@@ -39,6 +39,12 @@ function mergeMatches(stored: Match[], polled: Match[], nowMs: number): Match[] 
   return sortBy(matches, ['kickoffAt', 'matchId']);
 }
 
+/** An annulled scout changes the points, so scouts that vanish without that were only omitted. */
+function areScoutsOmitted(polled: LivePlayerScore, stored: LivePlayerScore | undefined): boolean {
+  if (!stored || stored.points !== polled.points) return false;
+  return Object.keys(polled.scouts).length === 0 && Object.keys(stored.scouts).length > 0;
+}
+
 function mergeScores(
   stored: LivePlayerScore[],
   { round, players }: PolledRound,
@@ -49,7 +55,12 @@ function mergeScores(
     const isBeforeMatch = matchesByClubId.get(clubId)?.status === 'scheduled';
     return { playerId, round, hasPlayed: hasPlayed && !isBeforeMatch, points, scouts };
   });
-  return sortBy([...indexByPlayerId([...stored, ...polled]).values()], ['playerId']);
+  const scoresByPlayerId = indexByPlayerId(stored);
+  for (const score of polled) {
+    if (!areScoutsOmitted(score, scoresByPlayerId.get(score.playerId)))
+      scoresByPlayerId.set(score.playerId, score);
+  }
+  return sortBy([...scoresByPlayerId.values()], ['playerId']);
 }
 
 /** A player or match that is missing from `polled` keeps its stored entry. */
