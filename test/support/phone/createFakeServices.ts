@@ -8,7 +8,7 @@ function createMemoryTokenStore(): TokenStore {
   let storedToken: string | null = null;
   return {
     readToken: async () => storedToken,
-    writeToken: async (token) => void (storedToken = token),
+    writeToken: async (_, token) => void (storedToken = token),
     deleteToken: async () => void (storedToken = null),
   };
 }

@@ -10,12 +10,12 @@ import type { TokenStore } from '../tokenStore';
 const service = 'app.parciometro.session';
 
 export const keychainTokenStore: TokenStore = {
-  async readToken() {
+  async readToken(gameTeamId) {
     const credentials = await getGenericPassword({ service });
-    return credentials ? credentials.password : null;
+    return credentials && credentials.username === String(gameTeamId) ? credentials.password : null;
   },
-  async writeToken(token) {
-    await setGenericPassword('session', token, {
+  async writeToken(gameTeamId, token) {
+    await setGenericPassword(String(gameTeamId), token, {
       service,
       // The background task reads the token while the phone is locked, with no biometric prompt.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

@@ -10,9 +10,10 @@ import { tokenRestored } from './tokenSlice';
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStore }) => {
     // The iOS keychain outlives an uninstall, so a token without an account is ignored.
-    if (selectAccount(getState()) === null) return;
+    const account = selectAccount(getState());
+    if (account === null) return;
     // An unreadable keychain is treated as an expired session.
-    dispatch(tokenRestored(await tokenStore.readToken().catch(() => null)));
+    dispatch(tokenRestored(await tokenStore.readToken(account.gameTeamId).catch(() => null)));
   };
 }
 
@@ -26,9 +27,8 @@ function removeAccountData(): AppThunk {
 /** Stores the session, follows the user's team and imports their leagues. */
 export function startSession(session: Session): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStore }) => {
-    // In this order, an interrupted sign-in never leaves one account with another's token.
     if (selectAccount(getState())?.gameTeamId !== session.gameTeamId) dispatch(removeAccountData());
-    await tokenStore.writeToken(session.token);
+    await tokenStore.writeToken(session.gameTeamId, session.token);
     dispatch(signedIn(session));
     dispatch(followTeams([session.team], 'login'));
     // A failed import does not fail the sign-in: the Leagues tab imports again.
