@@ -54,6 +54,8 @@ function createProject(platform, testMatch) {
 
 export default {
   testTimeout: 120_000,
+  // Each whole-app file leaves its modules in the worker's heap.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     createProject('ios', [...ACCEPTANCE_TESTS, ...OTHER_PHONE_TESTS]),
     createProject('android', ACCEPTANCE_TESTS),

@@ -31,7 +31,9 @@ export default defineConfig({
         test: {
           name: 'e2e',
           include: ['test/e2e/**/*.test.ts'],
+          // The files run in one process, which builds the preview once.
           fileParallelism: false,
+          isolate: false,
           testTimeout: 180_000,
           hookTimeout: 600_000,
           expect: { poll: { timeout: 30_000 } },

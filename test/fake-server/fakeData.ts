@@ -12,7 +12,6 @@ import type {
   MarketPlayer,
   MarketStatus,
   Match,
-  Position,
   TeamRound,
 } from '@parciometro/domain';
 
