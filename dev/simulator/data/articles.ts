@@ -8,10 +8,10 @@ export interface Article {
 
 const ARTICLE_ROWS = [
   [12, 'stadium', 'Domingo de casa cheia: veja quem já mitou e quem ainda entra em campo'],
-  [48, 'chart', 'Cinco opções baratas para valorizar o seu time na próxima rodada'],
+  [48, 'chart', 'Poucas cartoletas? Quem custa menos de C$ 5 e deve subir de preço'],
   [75, 'stadium', 'São Paulo treina com três zagueiros e faz mistério sobre o ataque'],
   [180, 'stadium', 'Flamengo deve poupar titulares no meio da semana'],
-  [250, 'tactics', 'Reserva de Luxo: quando vale apostar no ataque'],
+  [250, 'tactics', 'Banco bem montado salva a rodada: saiba quem deixar na reserva'],
   [320, 'stadium', 'Defesa do Cruzeiro vira a queridinha de quem busca saldo de gols'],
   [480, null, 'Tabela das próximas rodadas tem dois jogos com horário alterado'],
   [610, 'stadium', 'Palmeiras aposta na base e relaciona três garotos'],

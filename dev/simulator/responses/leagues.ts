@@ -102,7 +102,7 @@ export function buildLeagueSummary({ game, publicUrl }: SimulatorContext, league
   };
 }
 
-/** The rows describe the last consolidated round, also while a round is in progress. */
+/** Like the game, it adds no live points to the rows. */
 export function buildLeaguePage(
   context: SimulatorContext,
   league: League,

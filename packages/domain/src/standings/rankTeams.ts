@@ -14,7 +14,7 @@ function compareTeams(first: RankableTeam, second: RankableTeam): number {
 }
 
 /**
- * Sorts by points, highest first. Equal points share a position (1, 2, 2, 4) and are ordered by
+ * Sorts by points, highest first. Ties get competition ranking (1, 2, 2, 4) and are ordered by
  * `teamId`, so their order is stable between refreshes. Null points go last, with no position.
  */
 export function rankTeams<Entry extends RankableTeam>(entries: readonly Entry[]): Ranked<Entry>[] {
