@@ -77,7 +77,7 @@ export function openScoreStream(): AppThunk<() => void> {
     const controller = new AbortController();
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function connect(failureCount: number): Promise<void> {
+    async function connectStream(failureCount: number): Promise<void> {
       const startedAtMs = Date.now();
       // A stream that ends and one that fails are both reopened, and the poll covers the gap.
       await Promise.allSettled([
@@ -100,12 +100,12 @@ export function openScoreStream(): AppThunk<() => void> {
       const nextFailureCount = wasStable ? 0 : failureCount + 1;
       dispatch(streamDisconnected());
       reconnectTimer = setTimeout(
-        () => void connect(nextFailureCount),
+        () => void connectStream(nextFailureCount),
         computeReconnectDelayMs(nextFailureCount),
       );
     }
 
-    void connect(0);
+    void connectStream(0);
     return () => {
       controller.abort();
       clearTimeout(reconnectTimer);
